@@ -1,6 +1,6 @@
 import { arrivalMinute } from './arrival';
-import { improveOrder } from './improveOrder';
-import { EXACT_STOPS, type MinuteMatrix } from './shortestOrder';
+import { improveOrder, type Between } from './improveOrder';
+import { EXACT_STOPS, quickestFinishes, type MinuteMatrix } from './shortestOrder';
 
 export interface Errand {
   /** Its row in the matrix, counted from 1. */
@@ -22,8 +22,6 @@ export interface TimedDay {
 }
 
 interface Progress {
-  previous: Progress | null;
-  row: number;
   count: number;
   /** The row of the last errand that had a position. */
   at: number;
@@ -33,7 +31,10 @@ interface Progress {
 
 // No saving in travel makes up for a minute's lateness.
 export const LATE_MINUTE_COST = 1e6;
-const SETTING_OUT: Progress = { previous: null, row: 0, count: 0, at: 0, freeAt: -Infinity, cost: 0 };
+
+function settingOut(): Progress {
+  return { count: 0, at: 0, freeAt: -Infinity, cost: 0 };
+}
 
 /** Moves `progress` on by one errand, in place, because the search does this millions of times. */
 function advance({ minutes, dayStart, breakAfter }: TimedDay, progress: Progress, errand: Errand): Progress {
@@ -42,7 +43,6 @@ function advance({ minutes, dayStart, breakAfter }: TimedDay, progress: Progress
   const freeAt = pause > 0 ? Math.max(progress.freeAt, dayStart) + pause : progress.freeAt;
   const travel = minutes[progress.at]?.[row] ?? 0;
   const arrival = arrivalMinute({ freeAt, travel, dayStart, bookedAt });
-  progress.row = row;
   progress.count += 1;
   progress.freeAt = arrival + errand.visitMinutes;
   progress.cost += travel + (arrival - (bookedAt ?? arrival)) * LATE_MINUTE_COST;
@@ -54,36 +54,57 @@ function finalCost({ minutes }: TimedDay, { at, cost }: Progress): number {
   return cost + (minutes[at]?.at(-1) ?? 0);
 }
 
-function isNoWorse(a: Progress, b: Progress): boolean {
-  return a.at === b.at && a.cost <= b.cost && a.freeAt <= b.freeAt;
+function inRankOrder({ errands }: TimedDay): Errand[] {
+  return [...errands].sort((a, b) => a.rank - b.rank);
 }
 
-/** For each set of errands done, keeps every way of doing them that no other beats on both cost and clock. */
-function exactOrder(day: TimedDay): number[] {
-  const ways: Progress[][] = Array.from({ length: 2 ** day.errands.length }, () => []);
-  ways[0] = [SETTING_OUT];
-  for (let done = 0; done < ways.length; done++) {
-    const left = day.errands.filter(({ row }) => !(done & (1 << (row - 1))));
-    const nextRank = Math.min(...left.map(({ rank }) => rank));
-    for (const errand of left.filter(({ rank }) => rank === nextRank)) {
-      const target = done | (1 << (errand.row - 1));
-      for (const previous of ways[done] ?? []) {
-        const way = advance(day, { ...previous, previous }, errand);
-        const rivals = ways[target] ?? [];
-        if (rivals.some((rival) => isNoWorse(rival, way))) continue;
-        ways[target] = rivals.filter((rival) => !isNoWorse(way, rival)).concat(way);
-      }
-    }
+/** Lateness that can no longer be avoided, for the bookings among the errands left. */
+function overdueCost({ freeAt }: Progress, bookings: Errand[], left: number): number {
+  let minutes = 0;
+  for (const { row, bookedAt } of bookings) {
+    if (left & (1 << (row - 1))) minutes += Math.max(0, freeAt - (bookedAt ?? freeAt));
   }
+  return minutes * LATE_MINUTE_COST;
+}
 
-  const order: number[] = [];
-  let step = ways.at(-1)?.sort((a, b) => finalCost(day, a) - finalCost(day, b))[0] ?? null;
-  for (; step; step = step.previous) order.unshift(step.row);
-  return order;
+/**
+ * Tries every order that could beat the one known. A branch is dropped when even the quickest finish would cost
+ * too much, or when the same errands have been done sooner and cheaper.
+ */
+function exactOrder(day: TimedDay, between: Between, known: number[]): number[] {
+  const size = day.errands.length + 1;
+  const { toFinish } = quickestFinishes(size, between);
+  const bookings = day.errands.filter(({ bookedAt }) => bookedAt !== null);
+  const byRank = inRankOrder(day);
+  const seen = new Map<number, Progress[]>();
+  const order = [0];
+  let [best, lowest] = [known, costOfOrder(day, known)];
+
+  const explore = (progress: Progress, left: number): void => {
+    const { count, at, freeAt, cost } = progress;
+    const state = left * size + at;
+    if (cost + (toFinish[state] ?? 0) + overdueCost(progress, bookings, left) >= lowest) return;
+    const rivals = seen.get(state) ?? [];
+    if (rivals.some((rival) => rival.cost <= cost && rival.freeAt <= freeAt)) return;
+    seen.set(state, [progress, ...rivals]);
+    if (left === 0 && finalCost(day, progress) < lowest)
+      [best, lowest] = [[...order], finalCost(day, progress)];
+
+    let turn: number | undefined;
+    for (const errand of byRank) {
+      const bit = 1 << (errand.row - 1);
+      if (!(left & bit) || (turn ??= errand.rank) !== errand.rank) continue;
+      order.push(errand.row);
+      explore(advance(day, { count, at, freeAt, cost }, errand), left ^ bit);
+      order.pop();
+    }
+  };
+  explore(settingOut(), 2 ** day.errands.length - 1);
+  return best;
 }
 
 function costOfOrder(day: TimedDay, order: number[]): number {
-  const progress = { ...SETTING_OUT };
+  const progress = settingOut();
   let rank = -Infinity;
   for (let index = 1; index < order.length; index++) {
     const errand = day.errands[(order[index] ?? 0) - 1];
@@ -96,7 +117,8 @@ function costOfOrder(day: TimedDay, order: number[]): number {
 
 /** Row 0, then the errands' rows in the order that is least late for bookings and then travels least. */
 export function punctualOrder(day: TimedDay): number[] {
-  if (day.errands.length <= EXACT_STOPS) return exactOrder(day);
-  const byRank = [...day.errands].sort((a, b) => a.rank - b.rank).map(({ row }) => row);
-  return improveOrder([0, ...byRank], (order) => costOfOrder(day, order));
+  const between: Between = (from, to) => day.minutes[from]?.[to] ?? 0;
+  const start = [0, ...inRankOrder(day).map(({ row }) => row)];
+  const good = improveOrder(start, between, (order) => costOfOrder(day, order));
+  return day.errands.length <= EXACT_STOPS ? exactOrder(day, between, good) : good;
 }

@@ -1,4 +1,4 @@
-import { improveOrder } from './improveOrder';
+import { improveOrder, type Between } from './improveOrder';
 
 export type MinuteMatrix = readonly (readonly number[])[];
 
@@ -6,10 +6,11 @@ export const EXACT_STOPS = 12;
 // A day's matrix also has a row for setting out and one for coming back.
 const EXACT_SIZE = EXACT_STOPS + 2;
 
-type Between = (from: number, to: number) => number;
-
-/** Held–Karp: the quickest way to finish from each stop, for each set of stops still to see. */
-function exactOrder(size: number, between: Between): number[] {
+/** Held–Karp: the quickest way to finish from each stop, for each set of stops left, at `set * size + stop`. */
+export function quickestFinishes(
+  size: number,
+  between: Between,
+): { toFinish: Float64Array; nextStop: Uint8Array } {
   const everyStop = 2 ** (size - 1) - 1;
   const toFinish = new Float64Array((everyStop + 1) * size);
   const nextStop = new Uint8Array(toFinish.length);
@@ -28,9 +29,13 @@ function exactOrder(size: number, between: Between): number[] {
       }
     }
   }
+  return { toFinish, nextStop };
+}
 
+function exactOrder(size: number, between: Between): number[] {
+  const { nextStop } = quickestFinishes(size, between);
   const order = [0];
-  for (let left = everyStop, at = 0; left !== 0; left ^= 1 << (at - 1)) {
+  for (let left = 2 ** (size - 1) - 1, at = 0; left !== 0; left ^= 1 << (at - 1)) {
     at = nextStop[left * size + at] ?? 0;
     order.push(at);
   }
@@ -62,11 +67,5 @@ export function shortestOrder(minutes: MinuteMatrix): number[] {
 
   const cells = Float64Array.from(minutes.flat());
   const between: Between = (from, to) => cells[from * size + to] ?? 0;
-  if (size <= EXACT_SIZE) return exactOrder(size, between);
-
-  return improveOrder(nearestFirst(size, between), (order) => {
-    let total = 0;
-    for (let index = 1; index < size; index++) total += between(order[index - 1] ?? 0, order[index] ?? 0);
-    return total;
-  });
+  return size <= EXACT_SIZE ? exactOrder(size, between) : improveOrder(nearestFirst(size, between), between);
 }

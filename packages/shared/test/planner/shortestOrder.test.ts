@@ -70,7 +70,7 @@ describe('shortestOrder', () => {
     fc.assert(
       fc.property(fc.array(fc.tuple(fc.nat(60), fc.nat(60)), { minLength: 14, maxLength: 14 }), (spots) => {
         const minutes = spots.map(([x, y]) => spots.map(([toX, toY]) => Math.hypot(x - toX, y - toY)));
-        const found = improveOrder(indices(14), (order) => lengthOf(minutes, order));
+        const found = improveOrder(indices(14), (from, to) => minutes[from]?.[to] ?? NaN);
         expect(lengthOf(minutes, found)).toBeLessThanOrEqual(
           lengthOf(minutes, shortestOrder(minutes)) * 1.05,
         );
