@@ -33,7 +33,8 @@ export function localize<T extends object>(entry: T, language: Language): Locali
     partlyEnglish ||= text[language] === undefined;
     return text[language] ?? text.en;
   }) as Localized<T>;
-  return partlyEnglish ? { ...local, partlyEnglish } : local;
+  if (partlyEnglish) local.partlyEnglish = true;
+  return local;
 }
 
 export function localizeGuide(guide: Guide, language: Language): LocalGuide {

@@ -1,0 +1,3 @@
+import type { NotificationsAdapter } from '@periyol/mobile/src/device/notifications/types';
+
+export const adapter: NotificationsAdapter = {};

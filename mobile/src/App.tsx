@@ -1,0 +1,71 @@
+import { useDeferredValue, useReducer, useState, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Mirrored } from './components/Mirrored';
+import { ToastHost } from './components/Toast';
+import { translatorFor } from './i18n/translator';
+import { LanguageContext } from './i18n/useLanguage';
+import { useLoaded } from './loading/arrivals';
+import { Boundary } from './loading/Boundary';
+import { Navigation } from './navigation/Navigation';
+import { CrashNotice } from './navigation/ScreenBoundary';
+import { FirstRun } from './navigation/screens/guide';
+import { ServicesContext, useServices } from './services/context';
+import { createServices, type Surroundings } from './services/createServices';
+import { startUp } from './services/startUp';
+import { useSetting } from './stores/settings';
+import { ThemeProvider } from './theme/ThemeProvider';
+
+function Shell(): ReactNode {
+  useLoaded(startUp(useServices()));
+  const firstRunDone = useSetting('firstRunDone');
+  // Deferred, so that the old language stays on screen while the new one loads.
+  const language = useDeferredValue(useSetting('lang'));
+  const translator = useLoaded(translatorFor(language));
+  return (
+    <I18nextProvider i18n={translator}>
+      <LanguageContext value={language}>
+        <ThemeProvider>
+          <Mirrored style={styles.fill}>
+            <Boundary
+              failed={(retry) => (
+                <ScrollView contentContainerStyle={styles.crash}>
+                  <CrashNotice retry={retry} />
+                </ScrollView>
+              )}
+            >
+              {firstRunDone ? <Navigation /> : <FirstRun />}
+            </Boundary>
+            <ToastHost />
+          </Mirrored>
+        </ThemeProvider>
+      </LanguageContext>
+    </I18nextProvider>
+  );
+}
+
+function Launch({ restart, ...surroundings }: Surroundings & { restart: () => void }): ReactNode {
+  const [services] = useState(() => createServices(surroundings, restart));
+  return (
+    <ServicesContext value={services}>
+      <Boundary>
+        <Shell />
+      </Boundary>
+    </ServicesContext>
+  );
+}
+
+export function App(surroundings: Surroundings): ReactNode {
+  const [launch, restart] = useReducer((count: number) => count + 1, 0);
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <Launch key={launch} {...surroundings} restart={restart} />
+    </SafeAreaProvider>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  crash: { flexGrow: 1, justifyContent: 'center', gap: 12, padding: 20 },
+});

@@ -1,0 +1,41 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ListedEntry } from '@periyol/shared/rules/guideListing';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../i18n/useFormat';
+import { pastelOf } from '../theme/palettes';
+import { Tile } from './Tile';
+
+const SCREENS = {
+  places: 'Place',
+  regions: 'Region',
+  trails: 'Trail',
+  food: 'Food',
+  terminals: 'Terminal',
+  transport: 'TransportLink',
+  plans: 'ReadyPlan',
+} as const;
+
+/** The card of anything in the guide. A tap opens its page. */
+export const EntryTile = memo(function EntryTile({
+  entry,
+  caption,
+}: {
+  entry: ListedEntry;
+  caption?: string;
+}): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const { id, collection, category, distanceKm } = entry;
+  const kind = t(`guide.category.${category}`);
+  return (
+    <Tile
+      title={entry.name}
+      caption={caption ?? (distanceKm ? `${kind}\n${format.distance(distanceKm)}` : kind)}
+      pastel={pastelOf(id)}
+      picture={entry.picture}
+      onPress={() => navigation.navigate(SCREENS[collection], { id })}
+    />
+  );
+});

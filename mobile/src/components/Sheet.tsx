@@ -1,0 +1,95 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN, GUTTER, RADIUS } from '../theme/tokens';
+import { themedStyles, useTheme } from '../theme/useTheme';
+import { IconButton } from './IconButton';
+import { Mirrored } from './Mirrored';
+import { Text } from './Text';
+
+export interface SheetControl {
+  open: boolean;
+  onClose: () => void;
+}
+
+interface Props extends SheetControl {
+  title: string;
+  subtitle?: string;
+  /** Runs once it has left the screen. iOS can present another sheet or the share dialog only then. */
+  onHidden?: () => void;
+  children: ReactNode;
+}
+
+export function Sheet({ open, onClose, onHidden, title, subtitle, children }: Props): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const { reducedMotion } = useTheme();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const [inMs, outMs] = reducedMotion ? [1, 1] : [260, 180];
+  return (
+    <Modal
+      aria-label={title}
+      isVisible={open}
+      onBackButtonPress={onClose}
+      onModalHide={() => onHidden?.()}
+      customBackdrop={<Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />}
+      backdropOpacity={0.55}
+      deviceWidth={width}
+      animationInTiming={inMs}
+      animationOutTiming={outMs}
+      backdropTransitionInTiming={inMs}
+      backdropTransitionOutTiming={outMs}
+      statusBarTranslucent
+      style={styles.modal}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.holder}>
+        <Mirrored onAccessibilityEscape={onClose} style={styles.sheet}>
+          <View style={styles.head}>
+            <View style={styles.titles}>
+              <Text role="heading" aria-level={2} variant="section">
+                {title}
+              </Text>
+              {subtitle !== undefined && (
+                <Text variant="small" color="secondary">
+                  {subtitle}
+                </Text>
+              )}
+            </View>
+            <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+          </View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.body, { paddingBottom: insets.bottom + 20 }]}
+          >
+            {children}
+          </ScrollView>
+        </Mirrored>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  modal: { margin: 0, justifyContent: 'flex-end' },
+  backdrop: { flex: 1, backgroundColor: colors.scrim },
+  holder: { ...COLUMN, maxHeight: '92%' },
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: RADIUS.banner,
+    borderTopRightRadius: RADIUS.banner,
+    backgroundColor: colors.page,
+  },
+  head: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingStart: GUTTER,
+    paddingEnd: 6,
+    paddingTop: 12,
+    paddingBottom: 6,
+  },
+  titles: { flex: 1 },
+  body: { paddingHorizontal: GUTTER, paddingTop: 4, gap: 12 },
+}));

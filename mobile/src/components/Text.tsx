@@ -1,0 +1,66 @@
+import { writingDirection, type Language } from '@periyol/shared/rules/languages';
+import type { ReactNode } from 'react';
+import { Text as NativeText, Platform, StyleSheet, type TextProps, type TextStyle } from 'react-native';
+import { useLanguage } from '../i18n/useLanguage';
+import { fontFor } from '../theme/fonts';
+import type { ColorName } from '../theme/palettes';
+import { TYPE_SCALE } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
+
+interface Look {
+  variant?: keyof typeof TYPE_SCALE;
+  color?: ColorName;
+  align?: 'start' | 'center' | 'end';
+  /** The text's own language, where it is not the app's. `en` keeps coordinates and times in order in Arabic. */
+  language?: Language;
+}
+
+const styleCache = new Map<string, TextStyle>();
+
+function styleFor(
+  variant: keyof typeof TYPE_SCALE,
+  color: string,
+  textAlign: TextStyle['textAlign'],
+  language: Language,
+): TextStyle {
+  const key = [variant, color, textAlign, language].join();
+  const { weight, ...size } = TYPE_SCALE[variant];
+  const style =
+    styleCache.get(key) ??
+    StyleSheet.create({
+      text: {
+        ...size,
+        ...fontFor(language, weight),
+        color,
+        textAlign,
+        writingDirection: writingDirection(language),
+      },
+    }).text;
+  styleCache.set(key, style);
+  return style;
+}
+
+export function useTextStyle({
+  variant = 'body',
+  color = 'text',
+  align = 'start',
+  language,
+}: Look): TextStyle {
+  const appLanguage = useLanguage();
+  // Phones swap left and right in a mirrored layout by themselves; browsers do not.
+  const swap = Platform.OS === 'web' && writingDirection(appLanguage) === 'rtl';
+  const side = (align === 'start') === swap ? 'right' : 'left';
+  return styleFor(
+    variant,
+    useTheme().colors[color],
+    align === 'center' ? align : side,
+    language ?? appLanguage,
+  );
+}
+
+export function Text({ variant, color, align, language, style, ...rest }: Look & TextProps): ReactNode {
+  const look = useTextStyle({ variant, color, align, language });
+  return (
+    <NativeText maxFontSizeMultiplier={2} accessibilityLanguage={language} {...rest} style={[look, style]} />
+  );
+}

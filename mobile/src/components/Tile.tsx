@@ -1,0 +1,52 @@
+import type { Picture } from '@periyol/shared/schemas/basics';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Pastel } from '../theme/palettes';
+import { RADIUS, SHADOW } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
+import { Icon, type IconName } from './Icon';
+import { Tap, type TapProps } from './Tap';
+import { Text } from './Text';
+import { TiltedCover } from './TiltedCover';
+
+interface Props extends TapProps {
+  title: string;
+  caption?: string;
+  pastel: Pastel;
+  icon?: IconName;
+  picture?: Picture;
+}
+
+/** A pastel card for a `Grid`, with an icon or with a cover that spills off its corner. */
+export function Tile({ title, caption, pastel, icon, picture, style, ...rest }: Props): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Tap
+      {...rest}
+      style={[styles.tile, picture && styles.pictured, { backgroundColor: colors[pastel] }, style]}
+    >
+      {picture && <TiltedCover picture={picture} side={74} degrees={10} />}
+      {icon && <Icon name={icon} size={26} color="accent" />}
+      <Text variant="tile">{title}</Text>
+      {caption !== undefined && (
+        <Text variant="small" color="secondary" style={picture && styles.besideCover}>
+          {caption}
+        </Text>
+      )}
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    minHeight: 72,
+    gap: 3,
+    padding: 14,
+    borderRadius: RADIUS.tile,
+    overflow: 'hidden',
+    boxShadow: SHADOW.pastel,
+  },
+  pictured: { minHeight: 122, paddingBottom: 8 },
+  besideCover: { marginEnd: 56, minHeight: 60 },
+});

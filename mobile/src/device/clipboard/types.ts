@@ -1,0 +1,4 @@
+export interface ClipboardAdapter {
+  /** False when the system refused. */
+  copy(text: string): Promise<boolean>;
+}

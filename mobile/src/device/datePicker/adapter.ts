@@ -1,0 +1,3 @@
+import type { DatePickerAdapter } from './types';
+
+export const adapter: DatePickerAdapter = {};

@@ -1,0 +1,3 @@
+import type { GoogleMapAdapter } from './types';
+
+export const adapter: GoogleMapAdapter = {};

@@ -1,0 +1,3 @@
+export interface HapticsAdapter {
+  play(feel: 'tick' | 'success' | 'warning'): Promise<void>;
+}

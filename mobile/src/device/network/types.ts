@@ -1,0 +1,5 @@
+export interface NetworkAdapter {
+  isOnline(): Promise<boolean>;
+  /** Returns the function that stops watching. */
+  watch(onChange: (online: boolean) => void): () => void;
+}

@@ -1,0 +1,3 @@
+import type { NotificationsAdapter } from './types';
+
+export const adapter: NotificationsAdapter = {};

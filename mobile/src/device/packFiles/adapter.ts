@@ -1,0 +1,3 @@
+import type { PackFilesAdapter } from './types';
+
+export const adapter: PackFilesAdapter = {};

@@ -1,0 +1,3 @@
+import type { PhotosAdapter } from './types';
+
+export const adapter: PhotosAdapter = {};

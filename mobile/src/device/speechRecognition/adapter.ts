@@ -1,0 +1,3 @@
+import type { SpeechRecognitionAdapter } from './types';
+
+export const adapter: SpeechRecognitionAdapter = {};

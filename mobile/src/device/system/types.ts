@@ -1,0 +1,5 @@
+export interface SystemAdapter {
+  newId(): string;
+  /** The user's locales, most preferred first. */
+  locales(): { languageCode: string | null; currencyCode: string | null }[];
+}

@@ -1,0 +1,3 @@
+import type { TextRecognitionAdapter } from './types';
+
+export const adapter: TextRecognitionAdapter = {};

@@ -1,0 +1,26 @@
+import type { ListedEntry } from '@periyol/shared/rules/guideListing';
+import type { SearchNames } from '@periyol/shared/rules/guideSearch';
+import type { Language } from '@periyol/shared/rules/languages';
+import type { LocalGuide } from '@periyol/shared/rules/localize';
+import type { Picture } from '@periyol/shared/schemas/basics';
+import { covers } from '../generated/covers';
+import { guides, listings } from '../generated/guide';
+import { loadOnce, loadOncePer } from '../loading/arrivals';
+
+export type PictureSize = 'full' | 'thumb';
+
+/** One edition of the guide. Each loader returns the same promise every time. */
+export interface GuideSource {
+  listing: (language: Language) => Promise<ListedEntry[]>;
+  guide: (language: Language) => Promise<LocalGuide>;
+  searchNames: () => Promise<SearchNames>;
+  picture: (picture: Picture, size: PictureSize) => number | string | undefined;
+}
+
+// Validated when the app is built, so nothing is checked again here.
+export const bundledGuide: GuideSource = {
+  listing: loadOncePer(async (language) => (await listings[language]?.())?.default as ListedEntry[]),
+  guide: loadOncePer(async (language) => (await guides[language]?.())?.default as LocalGuide),
+  searchNames: loadOnce(async () => (await import('../generated/guide/searchNames.json')).default),
+  picture: (picture, size) => (picture.kind === 'illustration' ? covers[picture.id]?.[size] : undefined),
+};

@@ -1,0 +1,3 @@
+export type BalloonsParams = { Weather: undefined; Converter: undefined };
+
+export const balloonsScreens = {};

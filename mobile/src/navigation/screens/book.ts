@@ -1,0 +1,3 @@
+export type BookParams = { Privacy: undefined };
+
+export const bookScreens = {};

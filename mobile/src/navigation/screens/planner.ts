@@ -1,0 +1,3 @@
+export type PlannerParams = { ReadyPlan: { id: string } };
+
+export const plannerScreens = {};

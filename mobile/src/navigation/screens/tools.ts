@@ -1,0 +1,3 @@
+export type ToolsParams = { Phrases: undefined };
+
+export const toolsScreens = {};

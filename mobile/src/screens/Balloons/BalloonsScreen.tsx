@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../components/Screen';
+
+export function BalloonsScreen(): ReactNode {
+  const { t } = useTranslation();
+  return <Screen title={t('common.tabs.Balloons')}>{null}</Screen>;
+}

@@ -1,0 +1,56 @@
+import type { Fix } from '@periyol/shared/rules/positionFix';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { LocationAccess } from '../device/location/types';
+import { perApp } from './perApp';
+
+interface Tracking {
+  access: LocationAccess | 'checking';
+  fix: Fix | null;
+  searchingSince: Date;
+}
+
+interface PositionTracker {
+  state: StoreApi<Tracking>;
+  /** Keeps location running until the returned function is called. */
+  hold: () => () => void;
+  requestAccess: () => Promise<void>;
+}
+
+/** One location subscription for all screens, running only while one of them holds it. */
+export const positionTracker = perApp(({ loadAdapter, clock }): PositionTracker => {
+  const state = createStore<Tracking>(() => ({ access: 'checking', fix: null, searchingSince: clock.now() }));
+  let holders = 0;
+  let watching: Promise<(() => void) | void> | undefined;
+
+  async function watch(): Promise<(() => void) | void> {
+    state.setState({ searchingSince: clock.now() });
+    const location = await loadAdapter('location');
+    const access = await location.access();
+    if (access !== 'on') return state.setState({ access, fix: null });
+    state.setState({ access });
+    // Not awaited, since it can hang. Without it the watch still brings a fix.
+    location.lastKnown().then(
+      (last) => state.setState(({ fix }) => ({ fix: last && (!fix || last.at > fix.at) ? last : fix })),
+      () => undefined,
+    );
+    return location.watch((fix) => state.setState({ fix }));
+  }
+
+  function rewatch(): void {
+    void watching?.then((stop) => stop?.());
+    watching = holders > 0 ? watch().catch(() => state.setState({ access: 'off' })) : undefined;
+  }
+
+  return {
+    state,
+    hold() {
+      if (++holders === 1) rewatch();
+      return () => {
+        if (--holders === 0) rewatch();
+      };
+    },
+    async requestAccess() {
+      await (await loadAdapter('location')).requestAccess().finally(rewatch);
+    },
+  };
+});

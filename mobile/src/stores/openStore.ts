@@ -1,0 +1,96 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Device } from '../device/types';
+import { loadOnce } from '../loading/arrivals';
+import type { StoreDefinition } from './defineStore';
+import { slotsOf } from './keys';
+
+// Android cannot read back a value over about 2 MB, so saving one would lose all of it.
+const MAX_VALUE_BYTES = 1_900_000;
+
+export interface OpenStore<T> {
+  state: Pick<StoreApi<T>, 'getState' | 'getInitialState' | 'subscribe'>;
+  loaded: Promise<void>;
+  /** Applies at once when loaded, otherwise after loading. Resolves to whether the change was saved. */
+  update: (change: (value: T) => T) => Promise<boolean>;
+  /** Finishes the write in progress and refuses later ones. */
+  close: () => Promise<unknown>;
+}
+
+export interface StoreReports {
+  unreadable(): void;
+  saved(succeeded: boolean): void;
+}
+
+export function openStore<T>(
+  { key, version, initial, parse, merge }: StoreDefinition<T>,
+  { storage, system }: Pick<Device, 'storage' | 'system'>,
+  report: StoreReports,
+): OpenStore<T> {
+  const slots = slotsOf(key);
+  const state = createStore<T>(() => initial(system));
+  let isLoaded = false;
+  let writableSlot: string | null = null;
+  let savedValue: { value: T } | undefined;
+  let writing = Promise.resolve(true);
+
+  async function read(slot: string): Promise<{ value: T } | 'empty' | 'unreadable'> {
+    try {
+      const text = await storage.getItem(slot);
+      if (text === null) return 'empty';
+      const stored = JSON.parse(text) as { version: number; data: unknown };
+      if (stored.version <= version) return { value: parse(stored.data, stored.version) };
+    } catch {
+      // Reported below, like a value from a later release.
+    }
+    report.unreadable();
+    return 'unreadable';
+  }
+
+  async function write(): Promise<boolean> {
+    const value = state.getState();
+    if (savedValue && savedValue.value === value) return true;
+    const text = JSON.stringify({ version, data: value });
+    if (!writableSlot || new TextEncoder().encode(text).length > MAX_VALUE_BYTES) return false;
+    await storage.setItem(writableSlot, text);
+    savedValue = { value };
+    return true;
+  }
+
+  function save(): Promise<boolean> {
+    writing = writing.then(async () => {
+      const succeeded = await write().catch(() => false);
+      report.saved(succeeded);
+      return succeeded;
+    });
+    return writing;
+  }
+
+  const loaded = loadOnce(async () => {
+    const [main, spare] = await Promise.all([read(slots.main), read(slots.spare)]);
+    if (main !== 'unreadable') writableSlot = slots.main;
+    else if (spare !== 'unreadable') writableSlot = slots.spare;
+
+    const [older, newer] = [main, spare].filter((slot) => typeof slot === 'object');
+    if (older && newer) {
+      state.setState(merge ? merge(older.value, newer.value) : newer.value, true);
+      if (await save()) await storage.removeItem(slots.spare).catch(() => report.saved(false));
+    } else if (older) {
+      state.setState(older.value, true);
+    }
+    isLoaded = true;
+  })();
+
+  function update(change: (value: T) => T): Promise<boolean> {
+    if (!isLoaded) return loaded.then(() => update(change));
+    state.setState(change(state.getState()), true);
+    return save();
+  }
+
+  async function close(): Promise<unknown> {
+    await loaded;
+    writableSlot = null;
+    return writing;
+  }
+
+  return { state, loaded, update, close };
+}
