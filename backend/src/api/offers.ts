@@ -1,0 +1,4 @@
+import type { Context } from '../core/context';
+import type { Api } from '../core/router';
+
+export function offersRouter(_api: Api, _context: Context): void {}

@@ -1,0 +1,3 @@
+import type { Context } from '../core/context';
+
+export async function startForecastJobs(_context: Context): Promise<void> {}

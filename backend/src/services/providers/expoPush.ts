@@ -1,0 +1,5 @@
+import type { Settings } from '../../core/settings';
+
+export function createExpoPush(_settings: Settings): object | null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export const FAULTS = ['none', 'slow', 'refuse', 'nonsense'] as const;
+
+export type Fault = (typeof FAULTS)[number];

@@ -1,0 +1,6 @@
+import type { FastifyInstance } from 'fastify';
+import type { StandInWorld } from './frame';
+
+export function frankfurterStandIn(_server: FastifyInstance, _world: StandInWorld): object {
+  return {};
+}

@@ -1,0 +1,6 @@
+import type { FastifyInstance } from 'fastify';
+import type { StandInWorld } from './frame';
+
+export function openMeteoStandIn(_server: FastifyInstance, _world: StandInWorld): object {
+  return {};
+}

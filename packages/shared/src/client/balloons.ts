@@ -1,0 +1,5 @@
+import type { Transport } from './transport';
+
+export function balloonsCalls(_transport: Transport): object {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Transport } from './transport';
+
+export function offersCalls(_transport: Transport): object {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { Transport } from './transport';
+
+export function pushCalls(_transport: Transport): object {
+  return {};
+}

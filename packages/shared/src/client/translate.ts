@@ -1,0 +1,5 @@
+import type { Transport } from './transport';
+
+export function translateCalls(_transport: Transport): object {
+  return {};
+}

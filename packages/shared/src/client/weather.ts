@@ -1,0 +1,5 @@
+import type { Transport } from './transport';
+
+export function weatherCalls(_transport: Transport): object {
+  return {};
+}
