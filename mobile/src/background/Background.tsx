@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useHasSettled } from '../hooks/useHasSettled';
-import { Boundary } from '../loading/Boundary';
+import { AfterFirstScreen } from '../loading/AfterFirstScreen';
 import { lazyPart } from '../loading/lazyPart';
-import { useWarmUp } from './useWarmUp';
+import { WarmUp } from './WarmUp';
 
 const CHORES = [
+  WarmUp,
   lazyPart(async () => (await import('./AlertUpkeep')).AlertUpkeep),
   lazyPart(async () => (await import('./PackUpkeep')).PackUpkeep),
   lazyPart(async () => (await import('./DeletionUpkeep')).DeletionUpkeep),
@@ -12,14 +12,9 @@ const CHORES = [
 
 /** Work that draws nothing and waits until the first screen is up. */
 export function Background(): ReactNode {
-  const settled = useHasSettled();
-  useWarmUp(settled);
-  return (
-    settled &&
-    CHORES.map((Chore, index) => (
-      <Boundary key={index}>
-        <Chore />
-      </Boundary>
-    ))
-  );
+  return CHORES.map((Chore, index) => (
+    <AfterFirstScreen key={index}>
+      <Chore />
+    </AfterFirstScreen>
+  ));
 }

@@ -10,6 +10,7 @@ const DATE_STYLES = {
   long: { weekday: 'long', day: 'numeric', month: 'long' },
   full: { day: 'numeric', month: 'short', year: 'numeric' },
   month: { month: 'long', year: 'numeric' },
+  dayName: { weekday: 'short' },
 } satisfies Record<string, Intl.DateTimeFormatOptions>;
 
 // Arabic keeps Western digits and the Gregorian calendar, to match Turkish signs, tickets and menus.

@@ -1,6 +1,58 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Bullets } from '../../components/Bullets';
+import { Card } from '../../components/Card';
+import { DAWN_BALLOONS } from '../../components/Cover';
+import { Hero } from '../../components/Hero';
+import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useLinks } from '../../hooks/useLinks';
+
+const CREDITS = [
+  {
+    use: 'map',
+    holder: '© OpenStreetMap contributors · ODbL',
+    url: 'https://www.openstreetmap.org/copyright',
+  },
+  { use: 'towns', holder: 'GeoNames · CC BY 4.0', url: 'https://www.geonames.org/' },
+  { use: 'weather', holder: 'Open-Meteo · CC BY 4.0', url: 'https://open-meteo.com/en/licence' },
+  { use: 'typeface', holder: 'Inter · SIL OFL 1.1', url: 'https://rsms.me/inter/' },
+  { use: 'icons', holder: 'Material Design Icons · Apache 2.0', url: 'https://pictogrammers.com/' },
+] as const;
 
 export function AboutScreen(): ReactNode {
-  return <Screen title="">{null}</Screen>;
+  const { t } = useTranslation();
+  const links = useLinks();
+  const hero = (
+    <Hero
+      picture={DAWN_BALLOONS}
+      minHeight={220}
+      eyebrow={t('settings.welcome.eyebrow')}
+      title="Periyol"
+      caption={t('settings.welcome.tagline')}
+    />
+  );
+  return (
+    <Screen title={t('settings.about.title')} hero={hero}>
+      <Text variant="prose">{t('settings.about.name')}</Text>
+      <Card title={t('settings.about.factsTitle')}>
+        <Bullets
+          items={[t('settings.about.facts'), t('settings.modelTranslated'), t('settings.about.pictures')]}
+        />
+      </Card>
+      <Card title={t('settings.about.credits')}>
+        {CREDITS.map(({ use, holder, url }) => (
+          <ListRow
+            key={use}
+            role="link"
+            title={t(`settings.about.credit.${use}`)}
+            caption={holder}
+            endIcon="open-in-new"
+            onPress={() => links.open(url)}
+          />
+        ))}
+      </Card>
+    </Screen>
+  );
 }

@@ -1,5 +1,48 @@
+import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '../../components/Button';
+import { DAWN_BALLOONS } from '../../components/Cover';
+import { Hero } from '../../components/Hero';
+import { Preferences } from '../../components/preferences/Preferences';
+import { StorageNotice } from '../../components/StorageNotice';
+import { LazyPackCard } from '../../components/pack/LazyPackCard';
+import { useChangeSettings } from '../../stores/settings';
+import { useStyles } from './styles';
 
 export function FirstRunScreen(): ReactNode {
-  return null;
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const change = useChangeSettings();
+  return (
+    <View style={[styles.page, { paddingBottom: insets.bottom }]}>
+      <StatusBar style="light" />
+      <View style={[styles.statusBar, { height: insets.top }]} />
+      <ScrollView>
+        <Hero
+          picture={DAWN_BALLOONS}
+          minHeight={260}
+          eyebrow={t('settings.welcome.eyebrow')}
+          title="Periyol"
+          caption={t('settings.welcome.tagline')}
+        />
+        <View style={styles.column}>
+          <StorageNotice />
+          <Preferences />
+          <LazyPackCard placement="firstRun" />
+        </View>
+      </ScrollView>
+      <View style={styles.footer}>
+        <Button
+          large
+          kind="primary"
+          label={t('settings.welcome.start')}
+          onPress={() => change({ firstRunDone: true })}
+        />
+      </View>
+    </View>
+  );
 }

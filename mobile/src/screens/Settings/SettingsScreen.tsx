@@ -1,6 +1,30 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { PackCard } from '../../components/pack/PackCard';
+import { Preferences } from '../../components/preferences/Preferences';
 import { Screen } from '../../components/Screen';
+import type { ScreenProps } from '../../navigation/types';
+import { AlertSettings } from './AlertSettings';
+import { DataSettings } from './DataSettings';
 
-export function SettingsScreen(): ReactNode {
-  return <Screen title="">{null}</Screen>;
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('settings.title')}>
+      <Preferences />
+      <AlertSettings />
+      <PackCard placement="settings" />
+      <DataSettings />
+      <Card>
+        <ListRow
+          icon="information-outline"
+          title={t('settings.about.title')}
+          caption={t('settings.about.caption')}
+          onPress={() => navigation.navigate('About')}
+        />
+      </Card>
+    </Screen>
+  );
 }

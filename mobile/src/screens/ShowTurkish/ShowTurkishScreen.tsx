@@ -1,6 +1,53 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { useSpeak } from '../../hooks/useSpeak';
+import type { ScreenProps } from '../../navigation/types';
+import { useStyles } from './styles';
 
-export function ShowTurkishScreen(): ReactNode {
-  return <Screen title="">{null}</Screen>;
+const LONG_TEXT = 70;
+
+/** Turkish in large type, to hold up to someone. */
+export function ShowTurkishScreen({ route }: ScreenProps<'ShowTurkish'>): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const speak = useSpeak();
+  const { turkish, meaning, pronunciation, title = t('common.showThis') } = route.params;
+  return (
+    <Screen title={title}>
+      <View style={styles.placard}>
+        <Text
+          variant={turkish.length > LONG_TEXT ? 'hero' : 'display'}
+          align="center"
+          language="tr"
+          maxFontSizeMultiplier={1.2}
+        >
+          {turkish}
+        </Text>
+      </View>
+      {meaning !== undefined && meaning !== turkish && (
+        <Text variant="section" align="center">
+          {meaning}
+        </Text>
+      )}
+      {pronunciation !== undefined && (
+        <Text variant="prose" color="secondary" align="center" language="en">
+          {pronunciation}
+        </Text>
+      )}
+      <Button
+        large
+        kind="primary"
+        icon="volume-high"
+        label={t('common.listen')}
+        onPress={() => speak(turkish)}
+      />
+      <Text variant="small" color="secondary" align="center">
+        {t('common.silentHint')}
+      </Text>
+    </Screen>
+  );
 }

@@ -5,11 +5,10 @@ import { stackScreens } from '../navigation/screens';
 import { lazyTabs } from '../navigation/screens/tabs';
 
 /** Loads the guide and then the screens, likeliest first, one in each idle moment. */
-export function useWarmUp(enabled: boolean): void {
+export function WarmUp(): null {
   const source = useGuideSource();
   const language = useLanguage();
   useEffect(() => {
-    if (!enabled) return;
     const { Safety, Place } = stackScreens;
     const screens = [Safety, Place, ...Object.values(lazyTabs), ...Object.values(stackScreens)];
     const loads = [(): Promise<unknown> => source.guide(language), ...screens.map(({ preload }) => preload)];
@@ -24,5 +23,6 @@ export function useWarmUp(enabled: boolean): void {
     };
     loadNext();
     return () => void loads.splice(0);
-  }, [enabled, source, language]);
+  }, [source, language]);
+  return null;
 }

@@ -1,0 +1,14 @@
+import type { ComponentProps, ReactNode } from 'react';
+import { AfterFirstScreen } from '../../loading/AfterFirstScreen';
+import { lazyPart } from '../../loading/lazyPart';
+
+const PackCard = lazyPart(async () => (await import('./PackCard')).PackCard);
+
+/** For the two screens that open the app, which must not wait for the networking code. */
+export function LazyPackCard(props: ComponentProps<typeof PackCard>): ReactNode {
+  return (
+    <AfterFirstScreen>
+      <PackCard {...props} />
+    </AfterFirstScreen>
+  );
+}

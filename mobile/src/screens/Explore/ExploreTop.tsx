@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Hero } from '../../components/Hero';
+import { Tap } from '../../components/Tap';
+import { AfterFirstScreen } from '../../loading/AfterFirstScreen';
+import { lazyPart } from '../../loading/lazyPart';
+import { useListing } from '../../guide/useGuide';
+import { DAWN_BALLOONS } from '../../components/Cover';
+
+const TodayCard = lazyPart(async () => (await import('./TodayCard')).TodayCard);
+
+/** Today's card during a trip, then the featured plan. */
+export const ExploreTop = memo(function ExploreTop(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const plan = useListing().find(({ collection }) => collection === 'plans');
+  return (
+    <>
+      <AfterFirstScreen>
+        <TodayCard />
+      </AfterFirstScreen>
+      {plan && (
+        <Tap depth={-0.015} onPress={() => navigation.navigate('ReadyPlan', { id: plan.id })}>
+          <Hero
+            picture={DAWN_BALLOONS}
+            eyebrow={t('explore.startHere')}
+            title={plan.name}
+            caption={plan.caption}
+          />
+        </Tap>
+      )}
+    </>
+  );
+});
