@@ -1,5 +1,6 @@
+import { exchangeRatesSchema, type ExchangeRate } from '../schemas/rates';
 import type { Transport } from './transport';
 
-export function ratesCalls(_transport: Transport): object {
-  return {};
+export function ratesCalls(transport: Transport): { list(): Promise<ExchangeRate[]> } {
+  return { list: () => transport.get('/rates', exchangeRatesSchema) };
 }

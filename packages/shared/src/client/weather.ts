@@ -1,5 +1,6 @@
+import { weatherSchema, type Weather } from '../schemas/weather';
 import type { Transport } from './transport';
 
-export function weatherCalls(_transport: Transport): object {
-  return {};
+export function weatherCalls(transport: Transport): { inArea(area: string): Promise<Weather> } {
+  return { inArea: (area) => transport.get('/weather', weatherSchema, { area }) };
 }

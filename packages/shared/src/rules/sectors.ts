@@ -15,3 +15,6 @@ export const SECTOR_REGION_IDS: Record<Sector, readonly string[]> = {
 
 /** The Android channel that the app creates and a push names. A push to a missing channel shows nothing. */
 export const BALLOON_ALERT_CHANNEL = 'balloons';
+
+/** Where visitors are sent to check for themselves. The address that the backend reads is a setting. */
+export const OFFICIAL_FLAG_PAGE = 'https://shmkapadokya.kapadokya.edu.tr/';
