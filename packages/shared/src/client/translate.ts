@@ -1,5 +1,6 @@
+import { translationSchema, type Translation, type TranslationRequest } from '../schemas/translation';
 import type { Transport } from './transport';
 
-export function translateCalls(_transport: Transport): object {
-  return {};
+export function translateCalls(transport: Transport): (request: TranslationRequest) => Promise<Translation> {
+  return (request) => transport.post('/translate', request, translationSchema);
 }
