@@ -15,6 +15,13 @@ export interface Stores {
 export function createStores(device: Pick<Device, 'storage' | 'system'>): Stores {
   const opened = new Map<StoreKey, OpenStore<unknown>>();
   const unsaved = new Set<StoreKey>();
+  const erased = new Set<string>();
+  const storage: Device['storage'] = {
+    getItem: (slot) => device.storage.getItem(slot),
+    removeItem: (slot) => device.storage.removeItem(slot),
+    // A reply that arrives after "Delete my data" must not put anything back.
+    setItem: async (slot, text) => (erased.has(slot) ? undefined : device.storage.setItem(slot, text)),
+  };
   const trouble = createStore(() => ({ unreadable: false, unsaved: false }));
 
   return {
@@ -22,14 +29,18 @@ export function createStores(device: Pick<Device, 'storage' | 'system'>): Stores
     open<T>(definition: StoreDefinition<T>): OpenStore<T> {
       const { key } = definition;
       if (!opened.has(key)) {
-        const store = openStore(definition, device, {
-          unreadable: () => trouble.setState({ unreadable: true }),
-          saved(succeeded) {
-            if (succeeded) unsaved.delete(key);
-            else unsaved.add(key);
-            trouble.setState({ unsaved: unsaved.size > 0 });
+        const store = openStore(
+          definition,
+          { storage, system: device.system },
+          {
+            unreadable: () => trouble.setState({ unreadable: true }),
+            saved(succeeded) {
+              if (succeeded) unsaved.delete(key);
+              else unsaved.add(key);
+              trouble.setState({ unsaved: unsaved.size > 0 });
+            },
           },
-        });
+        );
         opened.set(key, store as OpenStore<unknown>);
       }
       return opened.get(key) as OpenStore<T>;
@@ -38,10 +49,12 @@ export function createStores(device: Pick<Device, 'storage' | 'system'>): Stores
       for (const key of unsaved) void opened.get(key)?.update((value) => value);
     },
     async wipe(keep = []) {
-      for (const key of STORE_KEYS.filter((each) => !keep.includes(each))) {
-        await opened.get(key)?.close();
-        await Promise.all(Object.values(slotsOf(key)).map((slot) => device.storage.removeItem(slot)));
-      }
+      const slots = STORE_KEYS.filter((key) => !keep.includes(key)).flatMap((key) =>
+        Object.values(slotsOf(key)),
+      );
+      for (const slot of slots) erased.add(slot);
+      await Promise.all([...opened.values()].map((store) => store.settled()));
+      await Promise.all(slots.map((slot) => storage.removeItem(slot)));
     },
   };
 }

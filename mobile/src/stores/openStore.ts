@@ -12,8 +12,8 @@ export interface OpenStore<T> {
   loaded: Promise<void>;
   /** Applies at once when loaded, otherwise after loading. Resolves to whether the change was saved. */
   update: (change: (value: T) => T) => Promise<boolean>;
-  /** Finishes the write in progress and refuses later ones. */
-  close: () => Promise<unknown>;
+  /** Resolves once no write is in progress. */
+  settled: () => Promise<unknown>;
 }
 
 export interface StoreReports {
@@ -70,13 +70,14 @@ export function openStore<T>(
     if (main !== 'unreadable') writableSlot = slots.main;
     else if (spare !== 'unreadable') writableSlot = slots.spare;
 
-    const [older, newer] = [main, spare].filter((slot) => typeof slot === 'object');
-    if (older && newer) {
-      state.setState(merge ? merge(older.value, newer.value) : newer.value, true);
-      if (await save()) await storage.removeItem(slots.spare).catch(() => report.saved(false));
-    } else if (older) {
-      state.setState(older.value, true);
-    }
+    const found = [main, spare].flatMap((slot) => (typeof slot === 'object' ? [slot.value] : []));
+    if (found.length > 0)
+      state.setState(
+        found.reduce((recovered, newer) => merge?.(recovered, newer) ?? newer),
+        true,
+      );
+    const spareIsRedundant = typeof spare === 'object' && writableSlot === slots.main && (await save());
+    if (spareIsRedundant) await storage.removeItem(slots.spare).catch(() => report.saved(false));
     isLoaded = true;
   })();
 
@@ -86,11 +87,5 @@ export function openStore<T>(
     return save();
   }
 
-  async function close(): Promise<unknown> {
-    await loaded;
-    writableSlot = null;
-    return writing;
-  }
-
-  return { state, loaded, update, close };
+  return { state, loaded, update, settled: () => loaded.then(() => writing) };
 }
