@@ -2,9 +2,7 @@ import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { LANGUAGES, type Language } from '@periyol/shared/rules/languages';
 import { HOME_CURRENCIES } from '@periyol/shared/rules/homeCurrencies';
-import { loaders, SOURCE_FOLDER, writeGenerated } from './output';
-
-const LOCALES_FOLDER = path.join(SOURCE_FOLDER, 'i18n/locales');
+import { loaders, LOCALES_FOLDER, writeGenerated } from './output';
 
 async function writeCatalogue(language: Language): Promise<void> {
   const areas = (await readdir(path.join(LOCALES_FOLDER, language))).map((file) =>

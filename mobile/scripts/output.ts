@@ -2,6 +2,7 @@ import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 export const SOURCE_FOLDER = path.join(__dirname, '../src');
+export const LOCALES_FOLDER = path.join(SOURCE_FOLDER, 'i18n/locales');
 
 /** Leaves an unchanged file alone, so that a running bundler has nothing to redo. */
 export async function writeGenerated(name: string, contents: string | Buffer): Promise<void> {
