@@ -3,8 +3,10 @@ import { plainDateSchema, slugSchema } from './basics';
 
 const measureSchema = z.nullable(z.number());
 
+export const MAIN_AREA = 'goreme';
+
 /** An area is the id of one of the guide's regions. */
-export const weatherQuerySchema = z.object({ area: z._default(slugSchema, 'goreme') });
+export const weatherQuerySchema = z.object({ area: z._default(slugSchema, MAIN_AREA) });
 
 export const weatherSchema = z.object({
   area: slugSchema,
