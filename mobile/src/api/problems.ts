@@ -1,7 +1,8 @@
 import { ApiError, type ApiErrorCode } from '@periyol/shared/client/apiError';
 
 export interface OnlineProblem {
-  code: 'offline' | ApiErrorCode;
+  /** `device` is a failure on the phone, before or after the call. */
+  code: 'offline' | 'device' | ApiErrorCode;
 }
 
 /** Not a refusal, which would only be repeated, nor a timeout, which has kept the user waiting long enough. */
@@ -13,5 +14,5 @@ export function isPassingFault(error: unknown): boolean {
 
 export function problemOf(isOnline: boolean, error: Error | null): OnlineProblem | null {
   if (!isOnline) return { code: 'offline' };
-  return error && { code: error instanceof ApiError ? error.code : 'internal' };
+  return error && { code: error instanceof ApiError ? error.code : 'device' };
 }

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { formatMoney, usableRate } from '../src/rules/money';
+import { readTypedAmount } from '../src/rules/typedAmount';
 
 test.each([
   [650 * 32.4, 'KRW', '₩21,060'],
@@ -28,4 +29,19 @@ test.each([
   ],
 ])('%s', (_, rate, currency, now, isUsable) => {
   expect(usableRate([rate], currency, new Date(now))).toBe(isUsable ? rate : null);
+});
+
+test.each([
+  ['1.250,50', 'TRY', 1250.5],
+  ['1,250', 'EUR', 1250],
+  ['4.628', 'KWD', 4.628],
+  [' ٦٥٠ ', 'TRY', 650],
+  ['１２．５', 'TRY', 12.5],
+  ['12,', 'TRY', 12],
+  ['.5', 'EUR', 0.5],
+  ['-5', 'TRY', null],
+  ['1e9', 'TRY', null],
+  ['10000000', 'TRY', null],
+])('"%s" typed in %s is %s', (text, currency, amount) => {
+  expect(readTypedAmount(text, currency)).toBe(amount);
 });

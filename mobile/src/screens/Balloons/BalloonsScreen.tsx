@@ -1,8 +1,77 @@
+import { comingMorning } from '@periyol/shared/rules/balloonFlag';
+import { OFFICIAL_FLAG_PAGE } from '@periyol/shared/rules/sectors';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OnlineNotice } from '../../api/OnlineNotice';
+import { usePullToRefresh } from '../../api/usePullToRefresh';
+import { useFlagStatus } from '../../balloons/useFlagStatus';
+import { useFlagWords } from '../../balloons/useFlagWords';
+import { useOutlooks } from '../../balloons/useOutlooks';
+import { Card } from '../../components/Card';
+import { DAWN_BALLOONS } from '../../components/Cover';
+import { Heading } from '../../components/Heading';
+import { Hero } from '../../components/Hero';
+import { ListRow } from '../../components/ListRow';
+import { useLinks } from '../../hooks/useLinks';
+import { useFormat } from '../../i18n/useFormat';
 import { Screen } from '../../components/Screen';
+import { Boundary } from '../../loading/Boundary';
+import { lazyPart } from '../../loading/lazyPart';
+import { MorningOutlook } from './MorningOutlook';
+import { PastMornings } from './PastMornings';
+import { SectorFlags } from './SectorFlags';
+import { TodaysPostings } from './TodaysPostings';
+import { Viewpoints } from './Viewpoints';
+
+const BookedMornings = lazyPart(async () => (await import('./BookedMornings')).BookedMornings);
+const AlertSettings = lazyPart(async () => (await import('../Settings/AlertSettings')).AlertSettings);
 
 export function BalloonsScreen(): ReactNode {
   const { t } = useTranslation();
-  return <Screen title={t('common.tabs.Balloons')}>{null}</Screen>;
+  const links = useLinks();
+  const words = useFlagWords();
+  const status = useFlagStatus();
+  const outlooks = useOutlooks();
+  const refresh = (): Promise<unknown> => Promise.all([status.query.refresh(), outlooks.query.refresh()]);
+  const date = useFormat().date(status.today, 'long');
+
+  return (
+    <Screen
+      title={t('common.tabs.Balloons')}
+      refreshControl={usePullToRefresh(refresh)}
+      hero={
+        <Hero
+          picture={DAWN_BALLOONS}
+          minHeight={210}
+          eyebrow={status.headline.posting ? t('balloons.official', { date }) : date}
+          title={words.title(status)}
+          caption={words.caption(status) || undefined}
+        />
+      }
+    >
+      <OnlineNotice problem={status.query.problem} fetchedAt={status.query.fetchedAt} onRetry={refresh} />
+      <SectorFlags status={status} />
+      <Boundary>
+        <BookedMornings />
+      </Boundary>
+      <MorningOutlook status={status} outlooks={outlooks} />
+      <Viewpoints morning={comingMorning(status.now)} />
+      <Heading title={t('balloons.record')} />
+      <TodaysPostings status={status} />
+      <PastMornings sectors={status.query.data ?? []} />
+      <Card>
+        <ListRow
+          role="link"
+          icon="web"
+          endIcon="open-in-new"
+          title={t('balloons.officialPage')}
+          caption={t('balloons.officialPageNote')}
+          onPress={() => links.open(OFFICIAL_FLAG_PAGE)}
+        />
+      </Card>
+      <Boundary>
+        <AlertSettings />
+      </Boundary>
+    </Screen>
+  );
 }

@@ -18,3 +18,7 @@ export const BALLOON_ALERT_CHANNEL = 'balloons';
 
 /** Where visitors are sent to check for themselves. The address that the backend reads is a setting. */
 export const OFFICIAL_FLAG_PAGE = 'https://shmkapadokya.kapadokya.edu.tr/';
+
+export function commonFlag<T extends Flag | null>([first, ...others]: readonly T[]): T | 'mixed' {
+  return first !== undefined && others.every((flag) => flag === first) ? first : 'mixed';
+}

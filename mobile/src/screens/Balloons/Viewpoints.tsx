@@ -1,0 +1,32 @@
+import { istanbulTime } from '@periyol/shared/rules/istanbulTime';
+import { MINUTE_MS, type PlainDate } from '@periyol/shared/rules/plainDate';
+import { sunTimes } from '@periyol/shared/rules/sun';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EntryTile } from '../../components/EntryTile';
+import { Grid } from '../../components/Grid';
+import { Heading } from '../../components/Heading';
+import { Tag } from '../../components/Tag';
+import { Text } from '../../components/Text';
+import { useListing } from '../../guide/useGuide';
+
+export function Viewpoints({ morning }: { morning: PlainDate }): ReactNode {
+  const { t } = useTranslation();
+  const viewpoints = useListing().filter(({ group }) => group === 'viewpoint');
+  const time = istanbulTime(new Date(sunTimes(morning).sunrise.getTime() - 30 * MINUTE_MS));
+
+  return (
+    <>
+      <Heading
+        title={t('balloons.watch')}
+        aside={<Tag tone="accent" icon="clock-outline" label={t('balloons.beThere', { time })} />}
+      />
+      <Text color="secondary">{t('balloons.watchWhy')}</Text>
+      <Grid>
+        {viewpoints.map((entry) => (
+          <EntryTile key={entry.id} entry={entry} />
+        ))}
+      </Grid>
+    </>
+  );
+}
