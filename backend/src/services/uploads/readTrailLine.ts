@@ -1,0 +1,72 @@
+import { distanceKm, GOREME, isInGuideArea, radians, type Point } from '@periyol/shared/rules/geo';
+import { formatDegrees } from '@periyol/shared/rules/mapLinks';
+import { importedLineSchema, type ImportedLine } from '@periyol/shared/schemas/editing';
+import type { Segment } from '@periyol/shared/schemas/trail';
+import simplify from 'simplify-js';
+import { geoJsonLines } from './geoJsonLines';
+import { gpxLines } from './gpxLines';
+import { UnreadableFile } from './UnreadableFile';
+
+/** About two metres: finer than a phone's position. */
+const TOLERANCE_DEGREES = 0.000018;
+/** Points typically further apart than this only outline a path. */
+const OUTLINE_STEP_KM = 0.15;
+/** In a close recording, a step this long is a lost signal or a pause, not a path. */
+const GAP_KM = 0.5;
+
+function linesOf(text: string): Point[][] {
+  if (text.startsWith('<')) return gpxLines(text);
+  if (text.startsWith('{')) return geoJsonLines(text);
+  throw new UnreadableFile(
+    'This is not a GPX or GeoJSON file in UTF-8. If it is FIT, KMZ or ZIP, export it again as GPX.',
+  );
+}
+
+function checkArea(points: Point[]): void {
+  const index = points.findIndex((point) => !isInGuideArea(point));
+  if (!points[index]) return;
+  const { lat, lon } = points[index];
+  if (Number.isNaN(lat + lon)) throw new UnreadableFile(`Point ${index + 1} has no readable position.`);
+  const hint = isInGuideArea({ lat: lon, lon: lat }) ? ' Latitude and longitude look swapped.' : '';
+  throw new UnreadableFile(`Point ${index + 1} (${lat}, ${lon}) is outside Cappadocia.${hint}`);
+}
+
+function stepsKm(points: Point[]): number[] {
+  return points.slice(1).map((point, index) => distanceKm(points[index] ?? point, point));
+}
+
+function splitAtGaps(points: Point[]): Point[][] {
+  const starts = [0, ...stepsKm(points).flatMap((km, index) => (km > GAP_KM ? [index + 1] : []))];
+  return starts.map((start, turn) => points.slice(start, starts[turn + 1]));
+}
+
+function thinned(points: Point[]): Segment {
+  const squeeze = Math.cos(radians(GOREME.lat));
+  const flat = points.map(({ lat, lon }) => ({ x: lon * squeeze, y: lat }));
+  return simplify(flat, TOLERANCE_DEGREES).map(({ x, y }) => [
+    Number(formatDegrees(y)),
+    Number(formatDegrees(x / squeeze)),
+  ]);
+}
+
+/** Reads a GPX or GeoJSON file. Segments are never joined, since a line across a gap may cross a cliff. */
+export function readTrailLine(bytes: Uint8Array): ImportedLine {
+  const lines = linesOf(new TextDecoder().decode(bytes).trim()).filter((points) => points.length > 1);
+  if (lines.length === 0) throw new UnreadableFile('This file has no track, route or line in it.');
+  checkArea(lines.flat());
+
+  const steps = lines.flatMap(stepsKm).sort((one, other) => one - other);
+  const isOutline = (steps[Math.floor(steps.length / 2)] ?? 0) > OUTLINE_STEP_KM;
+  const pieces = isOutline ? lines : lines.flatMap(splitAtGaps);
+  const remarks = [];
+  if (isOutline) remarks.push('Its points are far apart, so it is marked as an approximate outline.');
+  if (pieces.length > lines.length) remarks.push('It was split where the recording jumps more than 500 m.');
+
+  const line = importedLineSchema.safeParse({
+    segments: pieces.filter((points) => points.length > 1).map(thinned),
+    accuracy: isOutline ? 'approximate' : 'unchecked',
+    remarks,
+  });
+  if (line.success) return line.data;
+  throw new UnreadableFile('A trail can have 50 segments of 5,000 points at most. Export this walk alone.');
+}

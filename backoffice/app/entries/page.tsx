@@ -1,0 +1,5 @@
+import type { Metadata } from 'next';
+
+export { EntriesPage as default } from '@/components/entries/entries-page';
+
+export const metadata: Metadata = { title: 'Content' };

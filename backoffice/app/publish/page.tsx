@@ -1,0 +1,5 @@
+import type { Metadata } from 'next';
+
+export { PublishPage as default } from '@/components/publishing/publish-page';
+
+export const metadata: Metadata = { title: 'Publish' };

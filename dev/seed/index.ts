@@ -1,0 +1,15 @@
+import type { Context } from '@periyol/backend/core/context';
+import { importContent } from '@periyol/backend/services/editing/importContent';
+import { saveOffers } from '@periyol/backend/services/editing/offers';
+import { addEditor, listEditors } from '@periyol/backend/services/editors/accounts';
+import { istanbulDate } from '@periyol/shared/rules/istanbulTime';
+import { sampleOffers } from './sampleOffers';
+import { TEST_EDITOR } from './testEditor';
+
+/** Publishes what is new in content/. A database with no editor also gets the test login and sample offers. */
+export async function seedDatabase(context: Context): Promise<void> {
+  await importContent(context);
+  if ((await listEditors(context.db)).length > 0) return;
+  await saveOffers(context, sampleOffers(istanbulDate(context.clock.now())), TEST_EDITOR.name);
+  await addEditor(context.db, TEST_EDITOR);
+}

@@ -1,0 +1,21 @@
+import type { Entry } from '../schemas/editing';
+import { isRecord } from './fieldChanges';
+import { foldForSearch } from './foldForSearch';
+
+/** What editors call an entry: its English name, or its id in words when it has none. */
+export function entryTitle(entry: Entry): string {
+  const name = entry.names ?? entry.title ?? entry.translations ?? entry.turkish;
+  const title = isRecord(name) ? name.en : name;
+  return typeof title === 'string' ? title : inWords(entry.id);
+}
+
+/** `rock-church` and `lastEntry` become "Rock church" and "Last entry". */
+export function inWords(identifier: string): string {
+  const words = identifier.replace(/-|(?=[A-Z])/g, ' ').toLowerCase();
+  return words.charAt(0).toUpperCase() + words.slice(1);
+}
+
+export function toSlug(text: string): string {
+  const words = foldForSearch(text).match(/[a-z0-9]+/g) ?? [];
+  return words.join('-').slice(0, 80).replace(/-$/, '');
+}
