@@ -12,7 +12,7 @@ export type AlertSetting = 'notifyEvening' | 'notifyMorning';
 /** How far the last attempt to turn an alert on has got. */
 interface Attempt {
   setting: AlertSetting;
-  step: 'working' | 'explaining' | 'denied' | 'unregistered';
+  step: 'explaining' | 'denied' | 'unregistered';
 }
 
 interface AlertSwitches {
@@ -34,7 +34,7 @@ export function useAlertSwitches(): AlertSwitches {
   });
 
   async function askSystem(setting: AlertSetting): Promise<void> {
-    setAttempt({ setting, step: 'working' });
+    setAttempt(null);
     const notifications = await services.loadAdapter('notifications');
     await notifications.nameChannel(t('alerts.title'));
     if (!(await notifications.requestAccess())) return setAttempt({ setting, step: 'denied' });

@@ -1,13 +1,8 @@
 import type { ReactNode } from 'react';
 import { alertsStore } from '../alerts/alertsStore';
-import { lazyPart } from '../loading/lazyPart';
+import { EveningKeeper, NotificationKeeper, PushKeeper } from '../alerts/keepers';
 import { useSetting } from '../stores/settings';
 import { useStored } from '../stores/useStored';
-
-// Both alerts are off by default, so most visitors never load these.
-const NotificationKeeper = lazyPart(async () => (await import('../alerts/keepers')).NotificationKeeper);
-const EveningKeeper = lazyPart(async () => (await import('../alerts/keepers')).EveningKeeper);
-const PushKeeper = lazyPart(async () => (await import('../alerts/keepers')).PushKeeper);
 
 export function AlertUpkeep(): ReactNode {
   const evening = useSetting('notifyEvening');

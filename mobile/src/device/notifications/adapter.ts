@@ -13,8 +13,12 @@ Notifications.setNotificationHandler({
     }),
 });
 
-function isGranted({ granted, ios }: Notifications.NotificationPermissionsStatus): boolean {
-  return granted || ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL;
+// Not `granted`, which on Android 13 can be true while the app's notifications are switched off.
+function isGranted({ status, ios }: Notifications.NotificationPermissionsStatus): boolean {
+  return (
+    status === Notifications.PermissionStatus.GRANTED ||
+    ios?.status === Notifications.IosAuthorizationStatus.PROVISIONAL
+  );
 }
 
 export const adapter: NotificationsAdapter = {

@@ -16,15 +16,13 @@ import { useLinks } from '../../hooks/useLinks';
 import { useFormat } from '../../i18n/useFormat';
 import { Screen } from '../../components/Screen';
 import { Boundary } from '../../loading/Boundary';
-import { lazyPart } from '../../loading/lazyPart';
+import { AlertSettings } from '../Settings/AlertSettings';
+import { BookedMornings } from './BookedMornings';
 import { MorningOutlook } from './MorningOutlook';
 import { PastMornings } from './PastMornings';
 import { SectorFlags } from './SectorFlags';
 import { TodaysPostings } from './TodaysPostings';
 import { Viewpoints } from './Viewpoints';
-
-const BookedMornings = lazyPart(async () => (await import('./BookedMornings')).BookedMornings);
-const AlertSettings = lazyPart(async () => (await import('../Settings/AlertSettings')).AlertSettings);
 
 export function BalloonsScreen(): ReactNode {
   const { t } = useTranslation();
@@ -69,9 +67,7 @@ export function BalloonsScreen(): ReactNode {
           onPress={() => links.open(OFFICIAL_FLAG_PAGE)}
         />
       </Card>
-      <Boundary>
-        <AlertSettings />
-      </Boundary>
+      <AlertSettings />
     </Screen>
   );
 }
