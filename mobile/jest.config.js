@@ -15,6 +15,7 @@ module.exports = {
   testTimeout: 240_000,
   projects: ['ios', 'android'].map((platform) => ({
     preset: `jest-expo/${platform}`,
+    displayName: platform,
     testMatch: ['<rootDir>/test/**/*.test.tsx'],
     setupFiles: ['<rootDir>/test/support/nativeModules.js'],
     transformIgnorePatterns: [

@@ -1,7 +1,6 @@
-import { use } from 'react';
 import { createStore } from 'zustand/vanilla';
 
-const values = new WeakMap<Promise<unknown>, { value: unknown }>();
+const outcomes = new WeakMap<Promise<unknown>, PromiseSettledResult<unknown>>();
 const failedLoads = new Set<() => void>();
 
 /** Counts finished loads. Boundaries redraw on it, because React alone would hold their spinner for 300 ms. */
@@ -13,12 +12,15 @@ export function loadOnce<T>(load: () => Promise<T>): () => Promise<T> {
   return () => {
     if (pending) return pending;
     const started = (pending = load());
-    void started
-      .then(
-        (value) => values.set(started, { value }),
-        () => failedLoads.add(() => (pending = undefined)),
-      )
-      .then(() => arrivals.setState((count) => count + 1));
+    const record = (outcome: PromiseSettledResult<T>): void => {
+      outcomes.set(started, outcome);
+      if (outcome.status === 'rejected') failedLoads.add(() => (pending = undefined));
+      arrivals.setState((count) => count + 1);
+    };
+    started.then(
+      (value) => record({ status: 'fulfilled', value }),
+      (reason: unknown) => record({ status: 'rejected', reason }),
+    );
     return started;
   };
 }
@@ -40,6 +42,8 @@ export function forgetFailedLoads(): void {
 
 /** The result of a `loadOnce` promise. Until it arrives, the nearest `Boundary` shows its spinner. */
 export function useLoaded<T>(promise: Promise<T>): T {
-  const known = values.get(promise);
-  return known ? (known.value as T) : use(promise);
+  const outcome = outcomes.get(promise);
+  if (outcome?.status === 'fulfilled') return outcome.value as T;
+  // React's `use` would suspend once even for a promise that has long been fulfilled.
+  throw outcome ? outcome.reason : promise;
 }

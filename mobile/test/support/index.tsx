@@ -6,7 +6,7 @@ import { memoryStorage, RETURNING_VISITOR } from './memoryStorage';
 
 export { memoryStorage, RETURNING_VISITOR };
 
-configure({ asyncUtilTimeout: 120_000 });
+configure({ asyncUtilTimeout: 60_000 });
 
 const NO_SIGNAL = { isOnline: async () => false, watch: () => () => {} };
 
