@@ -1,8 +1,18 @@
 import type { ReactNode } from 'react';
-import type { SheetControl } from './Sheet';
+import { useTranslation } from 'react-i18next';
+import { Boundary } from '../loading/Boundary';
+import { RouteChooser } from '../planner/RouteChooser';
+import type { GuideTarget } from '../planner/useAddFromGuide';
+import { Sheet, type SheetControl } from './Sheet';
+import { Spinner } from './Spinner';
 
-export function AddToRouteSheet(
-  _props: SheetControl & { target: { kind: 'place' | 'region' | 'trail'; id: string } },
-): ReactNode {
-  return null;
+export function AddToRouteSheet({ target, ...sheet }: SheetControl & { target: GuideTarget }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Sheet {...sheet} title={t('guide.addToRoute')}>
+      <Boundary loading={<Spinner />}>
+        <RouteChooser {...sheet} target={target} />
+      </Boundary>
+    </Sheet>
+  );
 }

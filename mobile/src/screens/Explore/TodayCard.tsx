@@ -1,5 +1,14 @@
+import { istanbulDate } from '@periyol/shared/rules/istanbulTime';
+import { routeUnderway } from '@periyol/shared/rules/routeDates';
 import type { ReactNode } from 'react';
+import { useNow } from '../../hooks/useNow';
+import { Today } from '../../planner/Today';
+import { routesStore } from '../../stores/routes';
+import { useStored } from '../../stores/useStored';
 
+/** Outside a trip it draws nothing, and asks for neither the whole guide nor the flag. */
 export function TodayCard(): ReactNode {
-  return null;
+  const now = useNow();
+  const underway = routeUnderway(useStored(routesStore), istanbulDate(now));
+  return underway && <Today {...underway} now={now} />;
 }

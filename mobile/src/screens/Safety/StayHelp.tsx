@@ -1,6 +1,51 @@
+import { lostMessageForStay } from '@periyol/shared/rules/stayMessage';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { useLinks } from '../../hooks/useLinks';
 import type { Position } from '../../hooks/usePosition';
+import { stayStore } from '../../stores/stay';
+import { useStored } from '../../stores/useStored';
 
-export function StayHelp(_props: { position: Position }): ReactNode {
-  return null;
+function smsLink(phone: string, text: string): string {
+  return `sms:${phone}${Platform.OS === 'ios' ? '&' : '?'}body=${encodeURIComponent(text)}`;
+}
+
+export function StayHelp({ position: { fix, now } }: { position: Position }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const links = useLinks();
+  const stay = useStored(stayStore);
+  if (!stay) return null;
+
+  const { name, phone } = stay;
+  return (
+    <Card title={name}>
+      {phone === '' ? (
+        <ListRow
+          icon="phone-plus-outline"
+          title={t('planner.stay.addPhone')}
+          onPress={() => navigation.navigate('Stay')}
+        />
+      ) : (
+        <ListRow icon="phone" title={t('planner.stay.call')} onPress={() => links.open(`tel:${phone}`)} />
+      )}
+      {phone !== '' && fix && (
+        <ListRow
+          icon="message-text-outline"
+          title={t('planner.stay.text')}
+          caption={t('planner.stay.textHint')}
+          onPress={() => links.open(smsLink(phone, lostMessageForStay(fix, now)))}
+        />
+      )}
+      <ListRow
+        icon="taxi"
+        title={t('planner.stay.takeMe')}
+        onPress={() => navigation.navigate('TakeMeHere')}
+      />
+    </Card>
+  );
 }

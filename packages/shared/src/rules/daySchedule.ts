@@ -10,7 +10,14 @@ import { LONG_DAY_MINUTES } from './routeLimits';
 import { stopWarnings, type StopWarning } from './stopWarnings';
 import { sunTimes } from './sun';
 import { estimateTravelMinutes, type TravelMode } from './travelTime';
-import { isSightseeing, resolveStop, sunsetVisit, type PlanningGuide, type Visit } from './visits';
+import {
+  closingSunset,
+  hasRoughPin,
+  resolveStop,
+  sunsetVisit,
+  type PlanningGuide,
+  type Visit,
+} from './visits';
 
 const MINUTES_AFTER_SUNSET = 15;
 
@@ -24,6 +31,7 @@ export interface Leg extends Journey {
   /** The stop that holds this leg's mode, or null when it leaves the stay. */
   fromStopId: string | null;
   toName: string;
+  endsAtRoughPin: boolean;
   minutes: number;
   isRoadTime: boolean;
   /** Both ends are in the guide, so asking the server about it gives nothing of the visitor's away. */
@@ -75,7 +83,7 @@ export function bookedMinute(stop: Stop): number | null {
 
 function legTo(
   here: Whereabouts | null,
-  { entry, name, inGuide }: Pick<Visit, 'entry' | 'name' | 'inGuide'>,
+  { entry, name, inGuide, ...site }: Omit<Visit, 'stop' | 'nameLocal' | 'exit'>,
   { roadMinutes }: Planning,
 ): Leg | null {
   if (!here || !entry || distanceKm(here.point, entry) === 0) return null;
@@ -87,15 +95,15 @@ function legTo(
     ...journey,
     fromStopId: here.stopId,
     toName: name,
+    endsAtRoughPin: hasRoughPin(site),
     minutes,
     isRoadTime: byRoad !== undefined,
     isPublic,
   };
 }
 
-/** A sunset point that ends the sightseeing waits for the sunset, as far as the bookings after it allow. */
-function arrivalForSunset({ stop, place }: Visit, later: ReachedVisit[], sunset: number | null): number {
-  if (sunset === null || place?.kind !== 'sunset' || later.some(isSightseeing)) return -Infinity;
+/** A closing sunset point waits for the sunset, as far as the bookings after it allow. */
+function arrivalForSunset(stop: Stop, later: ReachedVisit[], sunset: number): number {
   const mustLeaveBy = later.reduceRight(
     (deadline, next) =>
       Math.min(deadline - next.stop.visitMinutes, bookedMinute(next.stop) ?? Infinity) -
@@ -128,13 +136,16 @@ export function scheduleDay(route: Route, dayIndex: number, planning: Planning):
     return { ...visit, legIn };
   });
 
+  const closing = closingSunset(reached);
   let freeAt = -Infinity;
   const visits = reached.map((visit, index): TimedVisit => {
     const { stop, legIn } = visit;
     const travel = legIn?.minutes ?? 0;
     const arrival = Math.max(
       arrivalMinute({ freeAt, travel, dayStart, bookedAt: bookedMinute(stop) }),
-      arrivalForSunset(visit, reached.slice(index + 1), sunset),
+      sunset !== null && visit === closing
+        ? arrivalForSunset(stop, reached.slice(index + 1), sunset)
+        : -Infinity,
     );
     const leaveAt = arrival - travel;
     const departure = arrival + stop.visitMinutes;

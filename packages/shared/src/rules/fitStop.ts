@@ -1,7 +1,7 @@
 import type { Route, Stop } from '../schemas/route';
 import { bookedMinute, scheduleDay, type Planning } from './daySchedule';
 import { allStops, putStop, removeStop } from './routeEdits';
-import { isSightseeing } from './visits';
+import { closingSunset } from './visits';
 
 /** The latest position that still reaches the booking in time, or else the one that the clock suggests. */
 function bookingPosition(
@@ -15,7 +15,7 @@ function bookingPosition(
   const afterEarlier = stops.findLastIndex((stop) => (bookedMinute(stop) ?? Infinity) <= bookedAt) + 1;
   for (let position = stops.length; position > afterEarlier; position--) {
     const { visits, sunset } = scheduleDay(putStop(route, booking, dayIndex, position), dayIndex, planning);
-    const spoilsSunset = visits[position - 1]?.place?.kind === 'sunset' && !isEvening(bookedAt, sunset);
+    const spoilsSunset = visits[position - 1] === closingSunset(visits) && !isEvening(bookedAt, sunset);
     if (visits[position]?.arrival === bookedAt && !spoilsSunset) return position;
   }
   return afterEarlier;
@@ -24,10 +24,9 @@ function bookingPosition(
 /** At the end of the day's sightseeing, ahead of a closing sunset point and of evening bookings. */
 function sightPosition(route: Route, dayIndex: number, planning: Planning): number {
   const { visits, sunset } = scheduleDay(route, dayIndex, planning);
-  const lastSight = visits.findLast(isSightseeing);
+  const closing = closingSunset(visits);
   const evening = visits.findIndex(
-    (visit) =>
-      (visit === lastSight && visit.place?.kind === 'sunset') || isEvening(bookedMinute(visit.stop), sunset),
+    (visit) => visit === closing || isEvening(bookedMinute(visit.stop), sunset),
   );
   return evening < 0 ? visits.length : evening;
 }

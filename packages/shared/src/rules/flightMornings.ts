@@ -1,7 +1,10 @@
 import type { Booking, Route, Stay } from '../schemas/route';
+import type { Planning } from './daySchedule';
+import { fitStop } from './fitStop';
 import { istanbulDate } from './istanbulTime';
 import { addDays, daysBetween, type PlainDate } from './plainDate';
 import { dateOfDay, stayOn } from './routeDates';
+import { addDay } from './routeEdits';
 import { MAX_DAYS } from './routeLimits';
 import { sunTimes } from './sun';
 
@@ -44,4 +47,18 @@ export function bookedFlight(routes: Route[], stay: Stay | null, now: Date): Boo
     flights.findLast((flight) => flight.morningsLeft.length > 0) ??
     null
   );
+}
+
+/** The route with its flight on another date, lengthened to reach it. Null when a route cannot hold that date. */
+export function moveFlight(
+  { route, booking }: BookedFlight,
+  date: PlainDate,
+  planning: Planning,
+): Route | null {
+  const dayIndex = daysBetween(route.startDate ?? date, date);
+  if (dayIndex >= MAX_DAYS) return null;
+  let longer = route;
+  while (longer.days.length <= dayIndex) longer = addDay(longer);
+  const moved = fitStop(longer, booking, dayIndex, planning);
+  return moved === longer ? null : moved;
 }

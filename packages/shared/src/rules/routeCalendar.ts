@@ -1,20 +1,17 @@
 import ICAL from 'ical.js';
 import { bookedMinute, type DaySchedule, type TimedVisit } from './daySchedule';
 import { istanbulInstant } from './istanbulTime';
-import { pinLink } from './mapLinks';
 import { MINUTE_MS, type PlainDate } from './plainDate';
+import { sharedLink } from './visits';
 
-function eventFor(
-  { stop, name, nameLocal, entry, arrival }: TimedVisit,
-  date: PlainDate,
-  now: Date,
-): ICAL.Component {
+function eventFor(visit: TimedVisit, date: PlainDate, now: Date): ICAL.Component {
+  const { stop, name, nameLocal, arrival } = visit;
   const midnight = istanbulInstant(date, '00:00').getTime();
   const utcTime = (minute: number): ICAL.Time =>
     ICAL.Time.fromJSDate(new Date(midnight + minute * MINUTE_MS), true);
   // A booking goes in at its own time, even when the plan reaches it late.
   const start = bookedMinute(stop) ?? arrival;
-  const details = [...(stop.kind === 'booking' ? [stop.reference, stop.phone] : []), entry && pinLink(entry)];
+  const details = [...(stop.kind === 'booking' ? [stop.reference, stop.phone] : []), sharedLink(visit)];
   const properties = {
     uid: stop.id,
     dtstamp: ICAL.Time.fromJSDate(now, true),

@@ -73,8 +73,9 @@ export function setStartTime(route: Route, dayIndex: number, startTime: string):
   return changeDay(route, dayIndex, () => ({ startTime }));
 }
 
-export function addDay(route: Route): Route {
-  return route.days.length < MAX_DAYS ? { ...route, days: [...route.days, EMPTY_DAY] } : route;
+export function addDay(route: Route, day = EMPTY_DAY, dayIndex = route.days.length): Route {
+  if (route.days.length >= MAX_DAYS) return route;
+  return { ...route, days: [...route.days.slice(0, dayIndex), day, ...route.days.slice(dayIndex)] };
 }
 
 /** Removing a day brings the later ones forward, which would give their bookings the wrong dates. */

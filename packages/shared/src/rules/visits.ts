@@ -2,6 +2,7 @@ import type { Place } from '../schemas/place';
 import type { Stay, Stop } from '../schemas/route';
 import type { Point } from './geo';
 import type { LocalGuide, Localized } from './localize';
+import { pinLink } from './mapLinks';
 
 export type PlanningGuide = Pick<LocalGuide, 'places' | 'regions' | 'trails'>;
 
@@ -56,6 +57,16 @@ export function resolveStop(stop: Stop, guide: PlanningGuide, stay: Stay | null)
   return asSaved;
 }
 
+/** The map link that goes out with a shared stop. A pickup has none, which keeps the stay private. */
+export function sharedLink({ stop, entry }: Visit): string | null {
+  return entry && (stop.kind !== 'booking' || stop.point) ? pinLink(entry) : null;
+}
+
+/** Whether its pin is an estimate, or marks open country rather than a door. */
+export function hasRoughPin({ place, trailEnds }: Pick<Visit, 'place' | 'trailEnds'>): boolean {
+  return place ? place.openGround || place.position === 'approximate' : trailEnds !== undefined;
+}
+
 export function isSightseeing({ stop }: Visit): boolean {
   return stop.kind !== 'break' && stop.kind !== 'booking';
 }
@@ -67,4 +78,13 @@ export function sunsetVisit<T extends Visit>(visits: T[]): T | undefined {
     visits.filter(({ place }) => place?.kind === 'sunset').at(-1) ??
     (last?.place?.alsoGoodFor.includes('sunset') ? last : undefined)
   );
+}
+
+/** A last sight that is there for the sunset. A viewpoint that also opens the day may be meant for dawn. */
+export function closingSunset<T extends Visit>(visits: T[]): T | undefined {
+  const sights = visits.filter(isSightseeing);
+  const last = sights.at(-1);
+  const isLookout =
+    last?.place?.kind === 'sunset' || (last?.place?.kind === 'viewpoint' && sights.length > 1);
+  return isLookout && last === sunsetVisit(visits) ? last : undefined;
 }

@@ -51,7 +51,7 @@ const stopFields = {
 };
 
 // A stop from the guide keeps a copy of its local name and position, in case a later edition drops the entry.
-const stopSchema = z.discriminatedUnion('kind', [
+export const stopSchema = z.discriminatedUnion('kind', [
   z.object({
     ...stopFields,
     kind: z.literal('place'),

@@ -1,11 +1,26 @@
 import { describe, expect, it } from 'vitest';
-import { bookedFlight } from '../../src/rules/flightMornings';
+import { scheduleDay } from '../../src/rules/daySchedule';
+import { bookedFlight, moveFlight } from '../../src/rules/flightMornings';
 import type { Localized } from '../../src/rules/localize';
+import { nextVisit } from '../../src/rules/nextVisit';
 import { routeFees } from '../../src/rules/routeFees';
+import { lostMessageForStay } from '../../src/rules/stayMessage';
 import { findRides } from '../../src/rules/transitService';
 import type { Fee } from '../../src/schemas/place';
 import type { TransportLink } from '../../src/schemas/transport';
-import { at, booking, checked, hotel, picture, place, routeOf, stopAt } from './fixtures';
+import {
+  at,
+  booking,
+  checked,
+  hotel,
+  namesByDay,
+  picture,
+  pin,
+  place,
+  planning,
+  routeOf,
+  stopAt,
+} from './fixtures';
 
 describe('routeFees', () => {
   const fee = (amount: number, changes: Partial<Localized<Fee>> = {}): Localized<Fee> => ({
@@ -141,9 +156,47 @@ describe('bookedFlight', () => {
     expect(left('2027-05-14T09:00:00Z')).toBeUndefined();
   });
 
+  it('can be moved to a later morning, as far as a route reaches', () => {
+    const booked = bookedFlight(routes, stay, new Date('2027-05-10T03:30:00Z'));
+    const movedTo = (date: string) => {
+      const moved = booked && moveFlight(booked, date, planning());
+      return moved && namesByDay(moved);
+    };
+    expect(['2027-05-12', '2027-05-17', '2027-05-09'].map(movedTo)).toEqual([
+      [[], [], ['Flight']],
+      null,
+      null,
+    ]);
+  });
+
   it('goes by the route without a stay, and ignores a flight that is flown or has no date', () => {
     expect(left('2027-05-01T09:00:00Z', null)).toEqual(['2027-05-10', '2027-05-11']);
     const others = [routeOf([[{ ...flight, done: true }]]), routeOf([[flight]], null)];
     expect(bookedFlight(others, stay, new Date('2027-05-10T01:00:00Z'))).toBeNull();
   });
+});
+
+it('leads to the first stop not ticked off, but never past a booking that is due', () => {
+  const stops = [
+    booking('Flight', '04:35'),
+    { ...pin('A', 38.64), done: true },
+    pin('B', 38.65),
+    booking('Bath', '11:00'),
+  ];
+  const day = scheduleDay(routeOf([stops]), 0, planning());
+  expect([240, 480, 640, 730].map((minute) => nextVisit(day, minute)?.name)).toEqual([
+    'Flight',
+    'B',
+    'Bath',
+    'B',
+  ]);
+  expect(nextVisit(day, 640)?.arrival).toBe(660);
+});
+
+it('tells the stay in Turkish when a position is an old one', () => {
+  const fix = { ...at(38.65, 34.84), accuracyM: 8, at: new Date('2027-05-10T11:00:00Z') };
+  expect(lostMessageForStay(fix, fix.at)).toMatch(/ Konumum \(saat 14:00, ±8 m\): \S+38\.65000,34\.84000$/);
+  expect(lostMessageForStay(fix, new Date('2027-05-10T11:25:00Z'))).toContain(
+    'Son bilinen konumum (saat 14:00, 25 dakika önce, ±8 m)',
+  );
 });

@@ -5,7 +5,7 @@ import { copyRoute } from '../../src/rules/newRoute';
 import { writeCalendar } from '../../src/rules/routeCalendar';
 import { allStops } from '../../src/rules/routeEdits';
 import { readRouteFile, routeFileName, writeRouteFile } from '../../src/rules/routeFile';
-import { anyStop, booking, pin, planning, routeOf, SEEDED, stamps } from './fixtures';
+import { anyStop, at, booking, hotel, pin, planning, routeOf, SEEDED, stamps } from './fixtures';
 
 describe('a route file', () => {
   const route = routeOf([[booking('Flight', '04:35'), pin('Çay 黄', 38.64)]]);
@@ -57,7 +57,10 @@ it('writes a calendar in UTC, with bookings at their own times and names kept as
   const route = routeOf([
     [pin('Tea; cake, END:VEVENT', 38.64), booking('Flight', '02:35', { reference: 'AB-12' })],
   ]);
-  const lines = writeCalendar(scheduleRoute(route, planning()), stamps.now).split('\r\n');
+  const lines = writeCalendar(
+    scheduleRoute(route, planning([], { ...hotel, point: at(38.64) })),
+    stamps.now,
+  ).split('\r\n');
   expect(lines.filter((line) => /^(DTSTART|DTEND|SUMMARY|END)/.test(line))).toEqual([
     'DTSTART:20270510T060000Z',
     'DTEND:20270510T070000Z',

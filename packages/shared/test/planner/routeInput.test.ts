@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { parsePoint } from '../../src/rules/parsePoint';
 import { parseVisitMinutes } from '../../src/rules/parseVisitMinutes';
 import { ownNameSchema, phoneSchema, staySchema } from '../../src/schemas/route';
 import { hotel, SEEDED } from './fixtures';
@@ -20,6 +21,23 @@ describe('parseVisitMinutes', () => {
       }),
       { ...SEEDED, examples: [[4], [5], [600], [601]] },
     );
+  });
+});
+
+describe('parsePoint', () => {
+  it.each([
+    '38.6431, 34.8289',
+    '34.8289 38.6431',
+    '38,6431; 34,8289',
+    '38.6431° N, 34.8289° E',
+    '٣٨٫٦٤٣١، ٣٤٫٨٢٨٩',
+    'https://maps.example/?ll=38.6431%2C34.8289',
+    'https://maps.example/@38.6431,34.8289,16.75z',
+    'https://maps.example/place/Hotel/@38.6501,34.8001,17z/data=!3d38.6431!4d34.8289',
+  ])('reads %s', (text) => expect(parsePoint(text)).toEqual({ lat: 38.6431, lon: 34.8289 }));
+
+  it.each(['41.0082, 28.9784', '38.6431', 'Göreme', `38°38'38.64"N 34°49'34.82"E`])('refuses %s', (text) => {
+    expect(parsePoint(text)).toBeNull();
   });
 });
 

@@ -1,3 +1,0 @@
-import type { DatePickerAdapter } from './types';
-
-export const adapter: DatePickerAdapter = {};

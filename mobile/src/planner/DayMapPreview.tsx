@@ -1,0 +1,22 @@
+import type { DaySchedule } from '@periyol/shared/rules/daySchedule';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MapPreview } from '../components/map/MapPreview';
+
+export function DayMapPreview({ title, day }: { title: string; day: DaySchedule }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const stops = day.visits.flatMap(({ entry, name }, index) =>
+    entry ? { ...entry, name, number: index + 1 } : [],
+  );
+  if (stops.length === 0) return null;
+  return (
+    <MapPreview
+      joinPins
+      pins={stops}
+      label={t('guide.showOnMap')}
+      onPress={() => navigation.navigate('FullMap', { kind: 'stops', title, stops })}
+    />
+  );
+}

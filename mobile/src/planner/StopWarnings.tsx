@@ -1,0 +1,24 @@
+import type { StopWarning } from '@periyol/shared/rules/stopWarnings';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Cluster } from '../components/Cluster';
+import { Tag } from '../components/Tag';
+
+const CERTAIN: StopWarning[] = ['bookingMissed', 'closed', 'pastLastEntry', 'endsAfterDark', 'afterSunset'];
+
+export function StopWarnings({ warnings }: { warnings: StopWarning[] }): ReactNode {
+  const { t } = useTranslation();
+  if (warnings.length === 0) return null;
+  return (
+    <Cluster>
+      {warnings.map((warning) => (
+        <Tag
+          key={warning}
+          icon="alert-outline"
+          tone={CERTAIN.includes(warning) ? 'danger' : 'warning'}
+          label={t(`planner.warning.${warning}`)}
+        />
+      ))}
+    </Cluster>
+  );
+}

@@ -1,0 +1,12 @@
+import { scheduleRoute, type DaySchedule } from '@periyol/shared/rules/daySchedule';
+import type { LocalGuide, Localized } from '@periyol/shared/rules/localize';
+import { routeFromPlan } from '@periyol/shared/rules/newRoute';
+import type { ReadyPlan } from '@periyol/shared/schemas/readyPlan';
+
+/** The days of a ready-made plan, from a copy that is never kept. */
+export function previewPlan(plan: Localized<ReadyPlan>, guide: LocalGuide): DaySchedule[] {
+  return scheduleRoute(routeFromPlan(plan, guide, { newId: () => plan.id, now: new Date(0) }), {
+    guide,
+    stay: null,
+  });
+}

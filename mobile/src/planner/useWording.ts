@@ -1,0 +1,42 @@
+import { clockTime, dayOffset } from '@periyol/shared/rules/dayClock';
+import type { DaySchedule, Leg, TimedVisit } from '@periyol/shared/rules/daySchedule';
+import type { PlainDate } from '@periyol/shared/rules/plainDate';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../i18n/useFormat';
+
+interface Wording {
+  time: (minute: number) => string;
+  span: (visit: TimedVisit) => string;
+  day: (dayIndex: number, date?: PlainDate | null) => string;
+  dates: (dates: (PlainDate | null | undefined)[]) => string;
+  leg: (leg: Pick<Leg, 'minutes' | 'isRoadTime'>) => string;
+  stops: (days: DaySchedule[]) => string;
+  totals: (days: DaySchedule[]) => string;
+}
+
+/** Joins the parts that are there with a middle dot. */
+export function dotted(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** The phrases that the planner's screens and its shared text have in common. */
+export function useWording(): Wording {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const time = (minute: number): string =>
+    clockTime(minute) + (dayOffset(minute) > 0 ? ` (+${dayOffset(minute)})` : '');
+  const total = (days: DaySchedule[], part: 'visitMinutes' | 'travelMinutes'): string =>
+    format.duration(days.reduce((sum, day) => sum + day[part], 0)).replaceAll(' ', '\u00a0');
+
+  return {
+    time,
+    span: ({ arrival, departure }) => `${time(arrival)}–${time(departure)}`,
+    day: (dayIndex, date) => dotted(t('planner.day', { number: dayIndex + 1 }), date && format.date(date)),
+    dates: (dates) => [...new Set(dates)].flatMap((date) => (date ? format.date(date) : [])).join(' – '),
+    leg: ({ minutes, isRoadTime }) =>
+      t(isRoadTime ? 'planner.leg.byRoad' : 'planner.leg.estimate', { duration: format.duration(minutes) }),
+    stops: (days) => t('planner.stops', { count: days.flatMap(({ visits }) => visits).length }),
+    totals: (days) =>
+      t('planner.totals', { visit: total(days, 'visitMinutes'), travel: total(days, 'travelMinutes') }),
+  };
+}

@@ -1,0 +1,24 @@
+import type { Ride } from '@periyol/shared/rules/transitService';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListRow } from '../../components/ListRow';
+import { useFormat } from '../../i18n/useFormat';
+import { dotted } from '../../planner/useWording';
+
+export function RideRow({ ride: { link, from, to, sourceDate } }: { ride: Ride }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      title={dotted(t(`guide.category.${link.mode}`), t('planner.fromTo', { from, to }))}
+      caption={dotted(
+        link.frequency?.text,
+        t('planner.source', { date: format.sourceDate(sourceDate) }),
+        link.timetableStatus !== 'verified' && t('guide.unverified'),
+      )}
+      onPress={() => navigation.navigate('TransportLink', { id: link.id })}
+    />
+  );
+}

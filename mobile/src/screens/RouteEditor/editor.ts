@@ -1,0 +1,14 @@
+import type { DaySchedule } from '@periyol/shared/rules/daySchedule';
+import type { Route } from '@periyol/shared/schemas/route';
+import type { RouteChange } from '../../planner/useRoutes';
+
+/** The day on screen and the ways to change it, as every part of the editor gets them. */
+export interface Editor {
+  route: Route;
+  dayIndex: number;
+  day: DaySchedule;
+  showDay: (dayIndex: number) => void;
+  edit: (change: RouteChange) => void;
+  /** Undo is the opposite edit rather than an old copy, so that it spares whatever was changed since. */
+  editWithUndo: (message: string, change: RouteChange, undo: RouteChange) => void;
+}

@@ -1,0 +1,58 @@
+import { COLUMN, GUTTER, RADIUS, SHADOW, TARGET } from '../../theme/tokens';
+import { themedStyles } from '../../theme/useTheme';
+
+export const useStyles = themedStyles((colors) => ({
+  fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  shrink: { flexShrink: 1 },
+  list: { ...COLUMN, paddingTop: GUTTER, paddingBottom: 24 },
+  section: { gap: 12, paddingHorizontal: GUTTER, paddingBottom: 12 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  totals: { paddingBottom: 2 },
+  menu: { gap: 4, paddingVertical: 6 },
+  toolbar: {
+    justifyContent: 'space-between',
+    gap: 0,
+    marginHorizontal: -8,
+    paddingTop: 2,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
+  },
+  behindCard: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: 6,
+    margin: 1,
+    paddingEnd: 20,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.dangerTint,
+  },
+  stop: { gap: 8, paddingVertical: 12, userSelect: 'none' },
+  lifted: { borderColor: colors.accentEdge, backgroundColor: colors.raised, boxShadow: SHADOW.floating },
+  stopWords: { flex: 1, minHeight: TARGET, justifyContent: 'center' },
+  ticked: { textDecorationLine: 'line-through' },
+  minutes: { paddingHorizontal: 12 },
+  // Without touchAction a browser scrolls the page instead of passing the drag on.
+  handle: {
+    width: TARGET,
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginStart: -6,
+    marginEnd: -12,
+    touchAction: 'none',
+  },
+  strip: {
+    flexDirection: 'row',
+    borderRadius: RADIUS.inset,
+    borderWidth: 1,
+    borderColor: colors.travelEdge,
+    backgroundColor: colors.travelTint,
+  },
+  stripPart: { minHeight: TARGET, paddingHorizontal: 10, paddingVertical: 4 },
+  stayLine: { gap: 6, paddingHorizontal: 15 },
+  timetableRow: { flexDirection: 'row', gap: 10 },
+  timetableTime: { minWidth: 44 },
+}));
