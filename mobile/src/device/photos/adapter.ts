@@ -1,3 +1,24 @@
+import { File, Paths } from 'expo-file-system';
+import * as ImagePicker from 'expo-image-picker';
 import type { PhotosAdapter } from './types';
 
-export const adapter: PhotosAdapter = {};
+export const adapter: PhotosAdapter = {
+  async cameraAccess() {
+    const { granted, canAskAgain } = await ImagePicker.getCameraPermissionsAsync();
+    if (granted) return 'granted';
+    return canAskAgain ? 'unasked' : 'denied';
+  },
+  async requestCameraAccess() {
+    return (await ImagePicker.requestCameraPermissionsAsync()).granted ? 'granted' : 'denied';
+  },
+  async pick(source) {
+    // The system's photo picker hands over one picture, and needs no permission.
+    const launch = source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
+    return (await launch({ mediaTypes: ['images'] })).assets?.[0]?.uri ?? null;
+  },
+  discard(uri) {
+    if (!uri.startsWith(Paths.cache.uri)) return;
+    const copy = new File(uri);
+    if (copy.exists) copy.delete();
+  },
+};

@@ -1,3 +1,75 @@
-import type { SpeechRecognitionAdapter } from './types';
+import type { Language } from '@periyol/shared/rules/languages';
+import {
+  ExpoSpeechRecognitionModule as Recogniser,
+  type ExpoSpeechRecognitionErrorCode,
+} from 'expo-speech-recognition';
+import type { ListeningFault, SpeechRecognitionAdapter } from './types';
 
-export const adapter: SpeechRecognitionAdapter = {};
+const LOCALES: Record<Language, string> = {
+  en: 'en-US',
+  tr: 'tr-TR',
+  de: 'de-DE',
+  fr: 'fr-FR',
+  es: 'es-ES',
+  it: 'it-IT',
+  pt: 'pt-BR',
+  ru: 'ru-RU',
+  zh: 'zh-CN',
+  ja: 'ja-JP',
+  ko: 'ko-KR',
+  id: 'id-ID',
+  ar: 'ar-SA',
+};
+
+const FAULTS: Partial<Record<ExpoSpeechRecognitionErrorCode, ListeningFault>> = {
+  'not-allowed': 'denied',
+  'service-not-allowed': 'missing',
+  'language-not-supported': 'language',
+  'no-speech': 'silence',
+  'speech-timeout': 'silence',
+};
+
+export const adapter: SpeechRecognitionAdapter = {
+  async access() {
+    if (!Recogniser.isRecognitionAvailable()) return 'missing';
+    const { granted, canAskAgain } = await Recogniser.getPermissionsAsync();
+    if (granted) return 'granted';
+    return canAskAgain ? 'unasked' : 'denied';
+  },
+  async requestAccess() {
+    return (await Recogniser.requestPermissionsAsync()).granted ? 'granted' : 'denied';
+  },
+  listen(language, on) {
+    let [settled, transcript] = ['', ''];
+    let fault: ListeningFault = 'silence';
+    const unsubscribe = (): void => subscriptions.forEach((subscription) => subscription.remove());
+    const subscriptions = [
+      // A pause ends a segment with a final result, and the next segment starts from nothing.
+      Recogniser.addListener('result', ({ results: [best], isFinal }) => {
+        if (best?.transcript.trim()) transcript = `${settled} ${best.transcript.trim()}`.trim();
+        if (isFinal) settled = transcript;
+        on.words(transcript);
+      }),
+      Recogniser.addListener('error', ({ error }) => {
+        fault = FAULTS[error] ?? 'failed';
+      }),
+      Recogniser.addListener('end', () => {
+        unsubscribe();
+        on.end(transcript ? { transcript } : { fault });
+      }),
+    ];
+    Recogniser.start({
+      lang: LOCALES[language],
+      interimResults: true,
+      continuous: true,
+      addsPunctuation: true,
+    });
+    return {
+      stop: () => Recogniser.stop(),
+      cancel() {
+        unsubscribe();
+        Recogniser.abort();
+      },
+    };
+  },
+};

@@ -1,1 +1,6 @@
-export type TextRecognitionAdapter = object;
+import type { TextFragment } from '@periyol/shared/rules/pageLayout';
+
+export interface TextRecognitionAdapter {
+  /** Finds the lines of Latin text in a photo, on the device and in no particular order. */
+  read(photoUri: string): Promise<TextFragment[]>;
+}

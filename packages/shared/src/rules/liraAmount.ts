@@ -19,6 +19,11 @@ function valueOf(figure: string): number | null {
 
 /** Reads 1.250,50 and 1,250.50 alike: a separator before three digits groups thousands, as lira has two decimals. */
 export function readLiraAmount(text: string): number | null {
-  const value = valueOf(toAsciiDigits(text).replace('٫', ',').replace(/\s+/g, ' ').trim());
+  const value = valueOf(
+    toAsciiDigits(text)
+      .replace('٫', ',')
+      .replace(/(?:\s|₺|tl)+/gi, ' ')
+      .trim(),
+  );
   return value !== null && value <= MAX_LIRA ? value : null;
 }

@@ -1,0 +1,51 @@
+import type { TranslationJob } from '@periyol/shared/schemas/translationJob';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Grid } from '../../components/Grid';
+import { RateNote } from '../../components/RateNote';
+import { Text } from '../../components/Text';
+import { Tile } from '../../components/Tile';
+import { styles } from './styles';
+import type { ChangeJob } from './useExplanations';
+
+export function ResultFooter({ job, changeJob }: { job: TranslationJob; changeJob: ChangeJob }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isMenu = job.kind === 'menu';
+  return (
+    <View style={styles.stack}>
+      {isMenu && (
+        <View>
+          <RateNote />
+          <Text variant="small" color="secondary">
+            {t('tools.result.compare')}
+          </Text>
+        </View>
+      )}
+      <Grid>
+        <Tile
+          pastel="sage"
+          title={t('tools.result.ask')}
+          caption={t('tools.result.askCaption')}
+          onPress={() => navigation.navigate('DietCards')}
+        />
+        <Tile
+          pastel="peach"
+          title={t('tools.result.again')}
+          caption={t('tools.result.againCaption')}
+          onPress={() => navigation.navigate('MenuTranslator', undefined, { pop: true })}
+        />
+      </Grid>
+      {job.dishes.length > 0 && (
+        <Button
+          kind="plain"
+          label={t(isMenu ? 'tools.result.asSign' : 'tools.result.asMenu')}
+          onPress={() => changeJob((latest) => ({ ...latest, kind: isMenu ? 'sign' : 'menu' }))}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,48 @@
+import type { Localized } from '@periyol/shared/rules/localize';
+import { createGlossaryMatcher, type GlossaryMatch } from '@periyol/shared/rules/matchGlossary';
+import { pendingRequest, withReply } from '@periyol/shared/rules/menuScan';
+import type { GlossaryEntry } from '@periyol/shared/schemas/food';
+import type { TranslationRequest } from '@periyol/shared/schemas/translation';
+import type { TranslationJob } from '@periyol/shared/schemas/translationJob';
+import { useEffect, useEffectEvent, useMemo } from 'react';
+import type { OnlineProblem } from '../../api/problems';
+import { useOnlineAction } from '../../api/useOnlineAction';
+import { useGuide } from '../../guide/useGuide';
+import { useIsOnScreen } from '../../hooks/useIsOnScreen';
+import { useLanguage } from '../../i18n/useLanguage';
+
+export type LookUp = (text: string) => GlossaryMatch<Localized<GlossaryEntry>>;
+export type ChangeJob = (change: (job: TranslationJob) => TranslationJob) => void;
+
+interface Explanations {
+  lookUp: LookUp;
+  /** Why something is still untranslated. Null while it is on its way, or when nothing is missing. */
+  problem: OnlineProblem | null;
+  retry: () => void;
+}
+
+/** The glossary answers at once. The rest is asked for as soon as there is a connection, and saved with the scan. */
+export function useExplanations(job: TranslationJob, changeJob: ChangeJob): Explanations {
+  const { glossary } = useGuide();
+  const language = useLanguage();
+  const isOnScreen = useIsOnScreen();
+  const lookUp = useMemo(() => createGlossaryMatcher(glossary), [glossary]);
+  const pending = useMemo(
+    () => pendingRequest(job, language, (name) => lookUp(name).complete),
+    [job, language, lookUp],
+  );
+  const { run, problem, isOffline, isRunning } = useOnlineAction(async (api, request: TranslationRequest) => {
+    const reply = await api.translate(request);
+    changeJob((latest) => withReply(latest, request, reply));
+  });
+
+  const send = (): void => void (pending && run(pending));
+  const sendByItself = useEffectEvent(send);
+  // A failure waits for "Try again", since every attempt can cost the operator.
+  const isDue = pending !== null && isOnScreen && !isOffline && !isRunning && !problem;
+  useEffect(() => {
+    if (isDue) sendByItself();
+  }, [isDue]);
+
+  return { lookUp, problem: pending && problem, retry: send };
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Bubble } from '../../components/Conversation';
+import { IconButton } from '../../components/IconButton';
+import { Text } from '../../components/Text';
+import { Working } from '../../components/Working';
+import { useSpeak } from '../../hooks/useSpeak';
+import { SPEAKER_PASTELS, useStyles } from './styles';
+import type { SpokenTurn } from './useInterpreter';
+
+export function TurnBubble({ turn, isAwaited }: { turn: SpokenTurn; isAwaited: boolean }): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const speak = useSpeak();
+  const { speaker, utterance, translation } = turn;
+  return (
+    <Bubble side={speaker} fill={SPEAKER_PASTELS[speaker]} style={translation !== undefined && styles.turn}>
+      <View style={styles.words}>
+        <Text color="secondary" language={utterance.sourceLang}>
+          {utterance.sourceText}
+        </Text>
+        {translation === undefined ? (
+          isAwaited && <Working label={t('tools.translating')} />
+        ) : (
+          <Text selectable variant="section" language={utterance.targetLang}>
+            {translation}
+          </Text>
+        )}
+      </View>
+      {translation !== undefined && (
+        <IconButton
+          icon="volume-high"
+          color="accent"
+          label={t('common.listenTo', { text: translation })}
+          onPress={() => speak(translation, utterance.targetLang)}
+        />
+      )}
+    </Bubble>
+  );
+}
