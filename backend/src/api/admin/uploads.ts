@@ -34,6 +34,7 @@ async function readUpload(request: FastifyRequest, kind: keyof typeof UPLOAD_LIM
       if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) throw tooLarge;
     });
   if (!bytes) throw new ServiceError('invalid_request', 'Send one whole file, as a multipart form.');
+  if (bytes.length === 0) throw new ServiceError('invalid_content', 'This file is empty.');
   return bytes;
 }
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { EditableCollection } from '@periyol/shared/schemas/editing';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { forgetCachedReplies } from '../../core/cachedReply';
 import type { Context } from '../../core/context';
 import { withLock, type Database } from '../../core/database';
 import { drafts, offers } from '../../models/drafts';
@@ -23,11 +24,13 @@ function rowAt(collection: EditableCollection, id: string): SQL | undefined {
 }
 
 /** One transaction, during which nobody else saves or publishes. */
-export function editAlone<T>(
+export async function editAlone<T>(
   context: EditingContext,
   work: (alone: EditingContext) => Promise<T>,
 ): Promise<T> {
-  return withLock(context.db, 'publishing', (db) => work({ ...context, db }));
+  const result = await withLock(context.db, 'publishing', (db) => work({ ...context, db }));
+  forgetCachedReplies(context.db);
+  return result;
 }
 
 export function readRows(db: Database, collection: EditableCollection): Promise<DraftRow[]> {

@@ -1,0 +1,123 @@
+import { closestMatch, lineLengthKm, matchStretches } from '@periyol/shared/rules/trailLine';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { readTrailLine } from '../../src/services/uploads/readTrailLine';
+
+const read = (text: string) => readTrailLine(Buffer.from(text));
+const gpx = (body: string) =>
+  `<?xml version="1.0"?><gpx xmlns="http://www.topografix.com/GPX/1/1" xmlns:gpxx="http://www.garmin.com/xmlschemas/GpxExtensions/v3">${body}</gpx>`;
+const latitudes = (from: number, to: number, count = 41) =>
+  Array.from({ length: count }, (_, index) => from + ((to - from) * index) / (count - 1));
+const points = (tag: string, lats: number[]) =>
+  lats.map((lat) => `<${tag} lat="${lat}" lon="34.83"/>`).join('');
+const track = (...segments: number[][]) =>
+  `<trk>${segments.map((lats) => `<trkseg>${points('trkpt', lats)}</trkseg>`).join('')}</trk>`;
+
+const [SOUTH, NORTH] = [latitudes(38.64, 38.65), latitudes(38.67, 38.68)];
+const TWO_SEGMENTS = [
+  [
+    [38.64, 34.83],
+    [38.65, 34.83],
+  ],
+  [
+    [38.67, 34.83],
+    [38.68, 34.83],
+  ],
+];
+
+test('two segments of a track are not joined by a false line', () => {
+  const line = read(gpx(track(SOUTH, NORTH)));
+  expect(line).toEqual({ segments: TWO_SEGMENTS, accuracy: 'unchecked', remarks: [] });
+  expect(lineLengthKm(line.segments)).toBeCloseTo(2.22);
+  expect(read(gpx(track([38.64, 38.65], [38.67, 38.68]))).segments).toEqual(TWO_SEGMENTS);
+});
+
+test('a watch that was paused within one segment gets no line across the gap', () => {
+  const { segments, remarks } = read(gpx(track([...SOUTH, ...NORTH])));
+  expect(segments).toEqual(TWO_SEGMENTS);
+  expect(remarks.join()).toContain('split');
+});
+
+test("a route's detail in Garmin's extensions is all used", () => {
+  const zigzag = (from: number) =>
+    latitudes(from + 0.0005, from + 0.0095, 20)
+      .map((lat, index) => `<gpxx:rpt lat="${lat}" lon="${index % 2 ? 34.8303 : 34.8297}"/>`)
+      .join('');
+  const turn = (lat: number, detail = '') =>
+    `<rtept lat="${lat}" lon="34.831"><extensions><gpxx:RoutePointExtension>${detail}</gpxx:RoutePointExtension></extensions></rtept>`;
+  const line = read(
+    gpx(`<rte>${turn(38.64, zigzag(38.64))}${turn(38.65, zigzag(38.65))}${turn(38.66)}</rte>`),
+  );
+
+  const lats = line.segments.flat().map(([lat]) => lat);
+  expect(lats).toHaveLength(43);
+  expect(lats).toEqual(lats.toSorted((one, other) => one - other));
+  expect(line.accuracy).toBe('unchecked');
+});
+
+test('a route of three far points is an approximate outline, and a track beside it wins', () => {
+  const route = `<rte>${points('rtept', [38.64, 38.65, 38.66])}</rte>`;
+  expect(read(gpx(route)).accuracy).toBe('approximate');
+  expect(read(gpx(route + track(SOUTH, NORTH))).segments).toEqual(TWO_SEGMENTS);
+});
+
+test("a phone's file is read despite a byte-order mark, waypoints, empty segments and no namespace", () => {
+  const body = `<metadata><name><![CDATA[Güllüdere & <back>]]></name></metadata><wpt lat="41" lon="29"/>${track([], SOUTH, [38.66], NORTH)}`;
+  const file = `\ufeff\r\n<gpx version="1.0">\r\n${body.replaceAll('"34.83"/>', "'34.83'><ele>1100</ele></trkpt>\r\n")}</gpx>`;
+  expect(read(file).segments).toEqual(TWO_SEGMENTS);
+});
+
+test('GeoJSON is read longitude first, with or without heights', () => {
+  const geometry = {
+    type: 'MultiLineString',
+    coordinates: [SOUTH.map((lat) => [34.83, lat, 1100]), NORTH.map((lat) => [34.83, lat])],
+  };
+  const features = [null, { type: 'Point', coordinates: [29, 41] }, geometry].map((shape) => ({
+    type: 'Feature',
+    geometry: shape,
+  }));
+  expect(read(JSON.stringify(geometry)).segments).toEqual(TWO_SEGMENTS);
+  expect(read(JSON.stringify({ type: 'FeatureCollection', features })).segments).toEqual(TWO_SEGMENTS);
+});
+
+test.each([
+  [
+    'swapped coordinates',
+    '{"type":"LineString","coordinates":[[38.64,34.83],[38.65,34.83]]}',
+    'look swapped',
+  ],
+  ['a walk somewhere else', gpx(track([38.64, 41])), 'Point 2 (41, 34.83) is outside Cappadocia.'],
+  [
+    'a point with no position',
+    gpx(track(SOUTH)).replace('lat="38.64"', ''),
+    'Point 1 has no readable position',
+  ],
+  ['only waypoints', gpx(points('wpt', SOUTH)), 'no track, route or line'],
+  ['its end cut off', gpx(track(SOUTH, NORTH)).split('</trkseg>')[0] ?? '', 'cut short'],
+  ['broken JSON', '{"type":"LineString","coordinates":[[34.8,', 'not valid GeoJSON'],
+  ['KML in it', '<kml><Document/></kml>', 'export it again as GPX'],
+  ['a ZIP in it', 'PK\u0003\u0004', 'export it again as GPX'],
+  [
+    'an XML entity',
+    `<!DOCTYPE gpx [<!ENTITY a "aaaa">]><gpx><name>&a;</name>${track(SOUTH)}</gpx>`,
+    'damaged',
+  ],
+])('a file with %s is refused with the cause', (_, text, words) => {
+  expect(() => read(text)).toThrow(words);
+});
+
+test('thinning a recording leaves every recorded point within five metres of the line', () => {
+  const step = fc.integer({ min: -20, max: 20 }).map((units) => units / 1e5);
+  fc.assert(
+    fc.property(fc.array(fc.tuple(step, step), { minLength: 2, maxLength: 150, size: 'max' }), (steps) => {
+      let here = { lat: 38.65, lon: 34.83 };
+      const walk = steps.map(([north, east]) => (here = { lat: here.lat + north, lon: here.lon + east }));
+      const { segments } = read(
+        JSON.stringify({ type: 'LineString', coordinates: walk.map(({ lat, lon }) => [lon, lat]) }),
+      );
+      for (const point of walk)
+        expect(closestMatch(matchStretches(point, segments)).awayMetres).toBeLessThan(5);
+    }),
+    { seed: 6, numRuns: 40 },
+  );
+});
