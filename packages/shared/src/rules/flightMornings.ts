@@ -11,6 +11,7 @@ import { sunTimes } from './sun';
 export interface BookedFlight {
   route: Route;
   booking: Booking;
+  dayIndex: number;
   date: PlainDate;
   /** Dawns still to come on which the visitor is in the region: a week of them at most. */
   morningsLeft: PlainDate[];
@@ -35,7 +36,15 @@ export function bookedFlight(routes: Route[], stay: Stay | null, now: Date): Boo
       const date = dateOfDay(route, dayIndex);
       return stops.flatMap((booking): BookedFlight[] =>
         date && booking.kind === 'booking' && booking.isFlight && !booking.done
-          ? [{ route, booking, date, morningsLeft: morningsLeft(route, date, stayOn(stay, date), now) }]
+          ? [
+              {
+                route,
+                booking,
+                dayIndex,
+                date,
+                morningsLeft: morningsLeft(route, date, stayOn(stay, date), now),
+              },
+            ]
           : [],
       );
     }),
