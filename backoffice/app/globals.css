@@ -23,6 +23,8 @@
   --color-travel: #0054fe;
   --color-travel-tint: #f0f7ff;
   --color-route: #0054fe;
+  --color-rock: #e9b98c;
+  --color-rock-cap: #8a5a3c;
   --color-lilac: #e8e4f8;
   --color-sky: #d7eaf8;
   --color-sage: #e4f0d8;
@@ -61,6 +63,8 @@
       --color-sage: #25321e;
       --color-rose: #3a2431;
       --color-peach: #402817;
+      --color-rock: #231710;
+      --color-rock-cap: #6b452e;
     }
   }
 
@@ -92,7 +96,12 @@
   }
 
   .control {
-    @apply block min-h-11 w-full min-w-0 rounded-xl border border-edge bg-card px-3.5 py-2.5 text-[15px] aria-invalid:border-bad aria-invalid:ring-1 aria-invalid:ring-bad;
+    @apply block min-h-11 w-full min-w-0 rounded-xl border border-edge bg-card px-3.5 py-2.5 text-[15px] -outline-offset-1 aria-invalid:border-bad aria-invalid:ring-1 aria-invalid:ring-bad;
+  }
+
+  select.control {
+    @apply appearance-none truncate bg-size-[18px] bg-position-[right_12px_center] bg-no-repeat pe-9;
+    background-image: url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 24 24' fill='none' stroke='%239e8972' stroke-width='2.5' stroke-linecap='round' stroke-linejoin='round'%3E%3Cpath d='m6 9 6 6 6-6'/%3E%3C/svg%3E");
   }
 
   .with-side-column {

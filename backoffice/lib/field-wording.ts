@@ -32,7 +32,7 @@ const WORDING: Record<string, Wording | undefined> = {
   hours: { hideLabel: true },
   'hours.status': {
     label: 'Status of the hours',
-    hint: 'Only verified hours are shown to visitors as hours.',
+    hint: 'Verified shows every period below as fact, so remove any that you could not confirm.',
   },
   'hours.checkedAt': { label: 'Hours checked on' },
   'hours.note': { label: 'Note on the hours' },
@@ -87,8 +87,6 @@ const WORDING: Record<string, Wording | undefined> = {
 };
 
 const OPTION_LABELS: Record<string, string | undefined> = {
-  atv: 'ATV',
-  'atv-area': 'ATV area',
   EUR: 'Euro',
   TRY: 'Lira',
   sourced: 'Sources agree',

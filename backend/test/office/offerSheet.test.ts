@@ -73,6 +73,13 @@ test.each([
   expect(errors[0]?.message).toContain(words);
 });
 
+test('a date that could be read two ways follows the others in its column', () => {
+  const beside = (updated: string) =>
+    read(sheetOf(offerRow({ updated: '03/04/2027' }), offerRow({ id: 'other', updated }))).rows[0]?.offer
+      .updatedAt;
+  expect([beside('15/04/2027'), beside('04/15/2027')]).toEqual(['2027-04-03', '2027-03-04']);
+});
+
 test('an unquoted decimal comma, a repeated offer and a foreign currency column are faults', () => {
   const firstFault = (csv: string) => read(csv).errors[0]?.message;
   expect(firstFault(sheetOf(offerRow().replace('"1250.50"', '1250,50')))).toContain('more cells');

@@ -39,6 +39,10 @@ export function EntryForm({
 
   const form = useRef<HTMLFormElement>(null);
   useEffect(() => showFirstFault(form.current), [submitCount]);
+  // The browser looked for the address's section before the entry had loaded.
+  useEffect(() => {
+    document.getElementById(window.location.hash.slice(1))?.scrollIntoView();
+  }, []);
 
   return (
     <EntryFormContext value={editor}>

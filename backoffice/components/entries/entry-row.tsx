@@ -11,16 +11,18 @@ const PAGE_LENGTH = 100;
 export function EntryRow({
   entry,
   caption,
+  anchor = '',
   children,
 }: {
   entry: EntrySummary;
   caption: string;
+  anchor?: string;
   children?: ReactNode;
 }): ReactNode {
   const Icon = COLLECTIONS[entry.collection].icon;
   return (
     <Link
-      href={editHref(entry)}
+      href={editHref(entry) + anchor}
       prefetch={false}
       className="-mx-2 flex items-center gap-3.5 rounded-xl px-2 py-2.5 transition hover:bg-page"
     >

@@ -40,7 +40,7 @@ function LanguageBox({
         placeholder={language === 'en' ? undefined : 'Not translated yet'}
         value={value[language] ?? ''}
         onChange={({ target }) => write(target.value)}
-        className="control field-sizing-content grow pt-6.5 leading-snug placeholder:text-quiet placeholder:italic"
+        className="control field-sizing-content supports-[field-sizing:content]:resize-none grow pt-6.5 leading-snug placeholder:text-quiet placeholder:italic"
       />
       <Remark id={remarkId} error={error} />
     </div>

@@ -1,3 +1,6 @@
+import { webUrlSchema } from '@periyol/shared/schemas/basics';
+import { clsx } from 'clsx';
+import { ExternalLink } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { readTypedNumber } from '@/lib/typed-number';
 import type { FieldProps } from './field-props';
@@ -19,15 +22,30 @@ export function InputField({
   onChange,
   captions,
 }: FieldProps<string | null> & { type: string }): ReactNode {
+  const link = type === 'url' ? webUrlSchema.safeParse(value).data : undefined;
   return (
     <Labelled {...captions}>
       {(control) => (
-        <input
-          {...control}
-          type={type}
-          value={value ?? ''}
-          onChange={({ target }) => onChange(target.value || (captions.optional ? null : ''))}
-        />
+        <div className="relative">
+          <input
+            {...control}
+            type={type}
+            className={clsx(control.className, link && 'truncate pe-11')}
+            value={value ?? ''}
+            onChange={({ target }) => onChange(target.value || (captions.optional ? null : ''))}
+          />
+          {link && (
+            <a
+              href={link}
+              target="_blank"
+              rel="noreferrer"
+              aria-label={`Open ${new URL(link).host} in a new tab`}
+              className="absolute end-0 top-0 grid size-11 place-items-center rounded-xl text-accent-text"
+            >
+              <ExternalLink size={16} />
+            </a>
+          )}
+        </div>
       )}
     </Labelled>
   );

@@ -9,6 +9,7 @@ import { Labelled } from '../form/labelled';
 import { Button } from '../kit/button';
 import { Failure } from '../kit/notice';
 import { PageHeading } from '../kit/page-parts';
+import { Skyline } from './skyline';
 import { Wordmark } from './wordmark';
 
 export function SignInCard({ again }: { again?: boolean }): ReactNode {
@@ -21,10 +22,11 @@ export function SignInCard({ again }: { again?: boolean }): ReactNode {
 
   return (
     <main className="grid min-h-dvh place-items-center bg-linear-to-b from-lilac via-rose to-peach p-5">
+      <Skyline />
       <form
         noValidate
         onSubmit={(event) => void submit(event)}
-        className="panel w-full max-w-md space-y-5 rounded-3xl p-8 shadow-raised"
+        className="panel relative w-full max-w-md space-y-5 rounded-3xl p-8 shadow-raised"
       >
         <Wordmark />
         <PageHeading
@@ -47,7 +49,7 @@ export function SignInCard({ again }: { again?: boolean }): ReactNode {
         <Button type="submit" look="primary" className="w-full" busy={signIn.isPending}>
           Sign in
         </Button>
-        <p className="text-center text-[13px] text-quiet">
+        <p className="text-center text-[13px] text-balance text-quiet">
           For an account or a new password, ask whoever runs this server.
         </p>
       </form>

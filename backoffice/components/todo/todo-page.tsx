@@ -78,7 +78,11 @@ function TodoBoard({ entries, flagReader }: Todo): ReactNode {
           ) : (
             <EntryRows key={chosen} entries={listed}>
               {(entry) => (
-                <EntryRow entry={entry} caption={taskOf(entry, chosen)?.detail ?? ''}>
+                <EntryRow
+                  entry={entry}
+                  anchor={chosen === 'hours' ? '#opening-hours' : ''}
+                  caption={taskOf(entry, chosen)?.detail ?? ''}
+                >
                   <span className="text-[13px] text-quiet">{COLLECTIONS[entry.collection].title}</span>
                 </EntryRow>
               )}

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { entryTitle, inWords } from '@periyol/shared/rules/entryTitle';
 import { istanbulDate } from '@periyol/shared/rules/istanbulTime';
+import { formatMoney } from '@periyol/shared/rules/money';
 import { MINUTE_MS } from '@periyol/shared/rules/plainDate';
 import type { Picture } from '@periyol/shared/schemas/basics';
 import type { EditableCollection, Entry, EntrySummary, Todo } from '@periyol/shared/schemas/editing';
@@ -19,7 +20,8 @@ function captionOf(entry: Entry): string {
   const names = [entry.nameLocal, entry.turkish, entry.operator].filter((name) => name !== entryTitle(entry));
   const kinds = [entry.category, entry.tier, entry.topic, entry.difficulty, entry.mode];
   const isText = (value: unknown): value is string => typeof value === 'string';
-  return [...names.filter(isText), ...kinds.filter(isText).map(inWords)].join(' · ');
+  const prices = typeof entry.priceTry === 'number' ? [formatMoney(entry.priceTry, 'TRY', 'en')] : [];
+  return [...names.filter(isText), ...kinds.filter(isText).map(inWords), ...prices].join(' · ');
 }
 
 function stateOf(entry: Entry, published: Entry | undefined): EntrySummary['state'] {

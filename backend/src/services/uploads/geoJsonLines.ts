@@ -23,6 +23,10 @@ export function geoJsonLines(text: string): Point[][] {
   try {
     return linesIn(JSON.parse(text)).map((line) => line.map(([lon, lat]) => ({ lat, lon })));
   } catch (cause) {
-    throw new UnreadableFile('This file is not valid GeoJSON, or is cut short. Export it again.', { cause });
+    const fault =
+      cause instanceof SyntaxError
+        ? 'it is damaged or cut short'
+        : 'a type is missing, or a position is not two numbers';
+    throw new UnreadableFile(`This file is not valid GeoJSON: ${fault}. Export it again.`, { cause });
   }
 }

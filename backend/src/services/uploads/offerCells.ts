@@ -45,7 +45,7 @@ function oneOf(words: Record<string, string[]>): (cell: string) => string {
 
 function readPrice(cell: string): number {
   if (/[€$£]|eur|usd|gbp/i.test(cell)) throw new UnreadableCell('is not in lira. Ask for the lira price.');
-  const amount = readLiraAmount(cell.replace(/₺|TL|TRY/gi, ''));
+  const amount = readLiraAmount(cell.normalize('NFKC').replace(/₺|TL|TRY/gi, ''));
   if (amount === null) throw new UnreadableCell('is not one amount. Write it as 1250,50 or 1250.50.');
   return amount;
 }
@@ -62,36 +62,47 @@ function readMinutes(cell: string): number {
   return Math.round(Number(hours ?? 0) * 60 + Number(minutes ?? 0));
 }
 
-function readDate(cell: string): string {
-  const text = cell.replace(/\s+/g, ' ').replace(/[ T]\d{1,2}:\d\d.*$/, '');
-  const dates = DATE_FORMS.map((form) => parse(text, form, new Date(2050, 0)))
-    .filter((date) => isValid(date) && date.getFullYear() >= 2000)
-    .map((date) => format(date, 'yyyy-MM-dd'));
-  const [date, otherReading] = new Set(dates);
-  if (!date) throw new UnreadableCell('is not a date. Write it as 2027-04-15 or 15.04.2027.');
-  if (otherReading) throw new UnreadableCell(`could be ${date} or ${otherReading}. Write the one you mean.`);
-  return date;
+function dateInForm(cell: string, form: string): string | undefined {
+  const date = parse(cell.replace(/\s+/g, ' ').replace(/[ T]\d{1,2}:\d\d.*$/, ''), form, new Date(2050, 0));
+  return isValid(date) && date.getFullYear() >= 2000 ? format(date, 'yyyy-MM-dd') : undefined;
+}
+
+/** 03/04 alone is ambiguous, but a 15/04 in the same column settles it. */
+function dateReader(column: string[]): (cell: string) => string {
+  const fitAll = DATE_FORMS.filter((form) => column.every((cell) => !cell || dateInForm(cell, form)));
+  const forms = fitAll.length > 0 ? fitAll : DATE_FORMS;
+  return (cell) => {
+    const [date, otherReading] = new Set(forms.flatMap((form) => dateInForm(cell, form) ?? []));
+    if (!date) throw new UnreadableCell('is not a date. Write it as 2027-04-15 or 15.04.2027.');
+    if (otherReading)
+      throw new UnreadableCell(`could be ${date} or ${otherReading}. Write the one you mean.`);
+    return date;
+  };
 }
 
 function english(cell: string): Text {
   return { en: cell.trim() };
 }
 
-export const CELL_READERS: Record<keyof Offer, (cell: string) => unknown> = {
-  id: toSlug,
-  title: english,
-  operator: String,
-  category: oneOf(CATEGORY_WORDS),
-  tier: oneOf(TIER_WORDS),
-  durationMinutes: readMinutes,
-  priceTry: readPrice,
-  per: oneOf(PER_WORDS),
-  includes: (cell) =>
-    cell
-      .split(/[|;\n]/)
-      .map(english)
-      .filter(({ en }) => en),
-  cancellation: english,
-  bookingUrl: String,
-  updatedAt: readDate,
-};
+export type CellReaders = Record<keyof Offer, (cell: string) => unknown>;
+
+export function cellReaders(dateColumn: string[]): CellReaders {
+  return {
+    id: toSlug,
+    title: english,
+    operator: String,
+    category: oneOf(CATEGORY_WORDS),
+    tier: oneOf(TIER_WORDS),
+    durationMinutes: readMinutes,
+    priceTry: readPrice,
+    per: oneOf(PER_WORDS),
+    includes: (cell) =>
+      cell
+        .split(/[|;\n]/)
+        .map(english)
+        .filter(({ en }) => en),
+    cancellation: english,
+    bookingUrl: String,
+    updatedAt: dateReader(dateColumn),
+  };
+}

@@ -3,7 +3,7 @@ import { toSlug } from '@periyol/shared/rules/entryTitle';
 import type { PlainDate } from '@periyol/shared/rules/plainDate';
 import type { RowError } from '@periyol/shared/schemas/editing';
 import { offerSchema, type Offer } from '@periyol/shared/schemas/offer';
-import { CELL_READERS, UnreadableCell } from './offerCells';
+import { cellReaders, UnreadableCell, type CellReaders } from './offerCells';
 import { readOfferTable, type Column, type OfferTable } from './offerTable';
 
 interface OfferSheet {
@@ -14,15 +14,20 @@ interface OfferSheet {
 
 type Faults = Map<Column, string>;
 
-function readOffer({ columns }: OfferTable, cells: string[], today: PlainDate): Offer | Faults {
+function readOffer(
+  { columns }: OfferTable,
+  readers: CellReaders,
+  cells: string[],
+  today: PlainDate,
+): Offer | Faults {
   const cellOf = (column: Column): string => cells[columns.indexOf(column)] ?? '';
   const faults: Faults = new Map();
   const fields: Partial<Record<Column, unknown>> = { includes: [], updatedAt: today };
 
-  for (const column of Object.keys(CELL_READERS) as (keyof Offer)[]) {
+  for (const column of Object.keys(readers) as (keyof Offer)[]) {
     const cell = cellOf(column);
     try {
-      if (cell) fields[column] = CELL_READERS[column](cell);
+      if (cell) fields[column] = readers[column](cell);
       else if (column !== 'id' && column !== 'includes' && columns.includes(column))
         faults.set(column, 'Fill this in.');
     } catch (error) {
@@ -49,10 +54,11 @@ export function readOfferSheet(bytes: Uint8Array, today: PlainDate): OfferSheet 
   const table = readOfferTable(bytes);
   const { headings, columns } = table;
   const sheet: OfferSheet = { rows: [], errors: [], remarks: [] };
+  const readers = cellReaders(table.rows.map(({ cells }) => cells[columns.indexOf('updatedAt')] ?? ''));
   const rowById = new Map<string, number>();
 
   for (const { row, cells } of table.rows) {
-    const offer = readOffer(table, cells, today);
+    const offer = readOffer(table, readers, cells, today);
     if (cells.slice(headings.length).some(Boolean)) {
       const message = 'It has more cells than there are headings. Put a value that has a comma in quotes.';
       sheet.errors.push({ row, column: '', message });

@@ -11,7 +11,10 @@ export function entryTitle(entry: Entry): string {
 
 /** `rock-church` and `lastEntry` become "Rock church" and "Last entry". */
 export function inWords(identifier: string): string {
-  const words = identifier.replace(/-|(?=[A-Z])/g, ' ').toLowerCase();
+  const words = identifier
+    .replace(/-|(?=[A-Z])/g, ' ')
+    .toLowerCase()
+    .replace(/\batv\b/, 'ATV');
   return words.charAt(0).toUpperCase() + words.slice(1);
 }
 
