@@ -6,7 +6,7 @@ import { subscribe, unsubscribe } from '../services/push/subscriptions';
 
 const LIMITS = { bodyLimit: 1024, config: { rateLimit: { max: 120, timeWindow: 60_000 } } };
 
-export function pushRouter(api: Api, { db, providers }: Context): void {
+export function pushRouter(api: Api, { db, clock, providers }: Context): void {
   api.post(
     '/push/register',
     {
@@ -19,7 +19,7 @@ export function pushRouter(api: Api, { db, providers }: Context): void {
     },
     async ({ body }) => {
       requireProvider(providers.expoPush && providers.slotAuthority, 'The morning alert');
-      await subscribe(db, body);
+      await subscribe(db, body, clock.now());
       return { registered: true };
     },
   );

@@ -7,6 +7,8 @@ export const pushSubscriptions = pgTable('push_subscriptions', {
   installId: uuid().notNull().unique(),
   token: text().notNull().unique(),
   lang: text().$type<Language>().notNull(),
+  /** The app registers again at every start. */
+  seenAt: timestamp({ withTimezone: true }).notNull().defaultNow(),
   /** Expo's ticket for the last push, until its receipt has been read. */
   ticketId: text(),
   ticketAt: timestamp({ withTimezone: true }),

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@periyol/shared/rules/plainDate';
 import type { PushRegistration } from '@periyol/shared/schemas/push';
-import { and, eq, inArray, lte, ne } from 'drizzle-orm';
+import { and, eq, inArray, lt, lte, ne } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import { withLock, type Database } from '../../core/database';
 import { pushSubscriptions } from '../../models/push';
@@ -10,20 +10,28 @@ const RECEIPT_DELAY_MS = 15 * MINUTE_MS;
 const RECEIPTS_AT_ONCE = 300;
 
 /** An install keeps its row, and so its place in a delivery under way. A reinstall takes its token over. */
-export async function subscribe(db: Database, { installId, token, lang }: PushRegistration): Promise<void> {
+export async function subscribe(
+  db: Database,
+  { installId, token, lang }: PushRegistration,
+  seenAt: Date,
+): Promise<void> {
   await withLock(db, token, async (tx) => {
     await tx
       .delete(pushSubscriptions)
       .where(and(eq(pushSubscriptions.token, token), ne(pushSubscriptions.installId, installId)));
     await tx
       .insert(pushSubscriptions)
-      .values({ installId, token, lang })
-      .onConflictDoUpdate({ target: pushSubscriptions.installId, set: { token, lang } });
+      .values({ installId, token, lang, seenAt })
+      .onConflictDoUpdate({ target: pushSubscriptions.installId, set: { token, lang, seenAt } });
   });
 }
 
 export async function unsubscribe(db: Database, installId: string): Promise<void> {
   await db.delete(pushSubscriptions).where(eq(pushSubscriptions.installId, installId));
+}
+
+export async function forgetIdleSubscriptions(db: Database, before: Date): Promise<void> {
+  await db.delete(pushSubscriptions).where(lt(pushSubscriptions.seenAt, before));
 }
 
 /** Google and Apple report most uninstalled apps only in the receipt, some minutes after the push. */
