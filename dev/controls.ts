@@ -28,10 +28,15 @@ export interface Controls {
   missing: string[];
   storageFull: boolean;
   storageDelayMs: number;
+  showHandovers: boolean;
   handovers: Handover[];
 }
 
-const preset = JSON.parse(localStorage.getItem('preview.controls') ?? '{}') as Partial<Controls>;
+const STORAGE_KEY = 'preview.controls';
+
+function readSaved(): Partial<Controls> {
+  return JSON.parse(localStorage.getItem(STORAGE_KEY) ?? '{}') as Partial<Controls>;
+}
 
 export const controls = createStore<Controls>(() => ({
   clockOffsetMs: 0,
@@ -44,9 +49,16 @@ export const controls = createStore<Controls>(() => ({
   missing: [],
   storageFull: false,
   storageDelayMs: 0,
+  showHandovers: true,
   handovers: [],
-  ...preset,
+  ...readSaved(),
 }));
+
+// Saving carries the controls over a reload, and between the panel and the app in its frame.
+controls.subscribe((state) =>
+  localStorage.setItem(STORAGE_KEY, JSON.stringify({ ...state, handovers: undefined })),
+);
+window.addEventListener('storage', ({ key }) => key === STORAGE_KEY && controls.setState(readSaved()));
 
 Object.assign(window, { periyolControls: controls });
 

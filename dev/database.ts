@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
+import { explainError } from '@periyol/backend/core/process';
 import pg from 'pg';
 
 const SOCKET_FOLDERS = ['/var/run/postgresql', '/tmp'];
@@ -38,11 +39,23 @@ export function administerDatabase(url: string, statement: (quotedName: string) 
   return runStatement(siblingDatabaseUrl(url, 'postgres'), statement(pg.escapeIdentifier(name)));
 }
 
-export async function ensureDatabase(url: string): Promise<void> {
+async function createIfMissing(url: string): Promise<void> {
   try {
     await runStatement(url, 'select 1');
   } catch (error) {
     if (!(error instanceof pg.DatabaseError && error.code === NO_SUCH_DATABASE)) throw error;
     await administerDatabase(url, (name) => `create database ${name} template template0 encoding 'UTF8'`);
+  }
+}
+
+export async function ensureDatabase(url: string): Promise<void> {
+  try {
+    await createIfMissing(url);
+  } catch (cause) {
+    throw new Error(
+      `PostgreSQL cannot be used (${explainError(cause)}). ` +
+        'Start it, or set DATABASE_URL in .env to a server and a user who may create databases.',
+      { cause },
+    );
   }
 }

@@ -1,8 +1,18 @@
 import { App } from '@periyol/mobile/src/App';
 import { registerRootComponent } from 'expo';
+import { apiUrl } from './apiUrl';
 import { previewClock } from './controls';
+import { obeyAirplaneMode } from './device/airplaneMode';
 import { browserDevice } from './device/browserDevice';
+import { showHandovers } from './handoverBanner';
 
-registerRootComponent(() => (
-  <App device={browserDevice} clock={previewClock} apiUrl="http://localhost:8080" />
-));
+const WIDE_WINDOW = 820;
+
+// On a wide window this page draws the frame and the panel, and the frame loads it again at a phone's width.
+if (window.innerWidth >= WIDE_WINDOW && location.search !== '?bare') {
+  void import('./panel/Preview').then(({ Preview }) => registerRootComponent(Preview));
+} else {
+  obeyAirplaneMode();
+  showHandovers();
+  registerRootComponent(() => <App device={browserDevice} clock={previewClock} apiUrl={apiUrl} />);
+}

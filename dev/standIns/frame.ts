@@ -1,10 +1,12 @@
 import { once } from 'node:events';
 import type { Clock } from '@periyol/backend/core/clock';
 import Fastify, { type FastifyInstance } from 'fastify';
-import type { Fault } from './faults';
 
 const MAX_RECORDED_REQUESTS = 1000;
 const NONSENSE = '<!doctype html><title>Maintenance</title><p>We will be back shortly.</p>';
+
+export const FAULTS = ['none', 'slow', 'refuse', 'nonsense'] as const;
+export type Fault = (typeof FAULTS)[number];
 
 export interface StandInWorld {
   clock: Clock;

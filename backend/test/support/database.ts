@@ -7,10 +7,16 @@ import {
 } from '../../../dev/database';
 import { loadEnvironment } from '../../src/core/process';
 
-/** An empty database on the development server. Only the server's address is taken from .env. */
-export async function createTestDatabase() {
+/** A new database on the development server: empty, or a copy of the one named. */
+export async function createTestDatabase(template?: string) {
   loadEnvironment();
-  const url = siblingDatabaseUrl(developmentDatabaseUrl(), `periyol_test_${randomUUID().slice(0, 8)}`);
-  await ensureDatabase(url);
-  return { url, drop: () => administerDatabase(url, (name) => `drop database ${name} with (force)`) };
+  const name = `periyol_test_${randomUUID().slice(0, 8)}`;
+  const url = siblingDatabaseUrl(developmentDatabaseUrl(), name);
+  if (template) await administerDatabase(url, (quoted) => `create database ${quoted} template ${template}`);
+  else await ensureDatabase(url);
+  return {
+    name,
+    url,
+    drop: () => administerDatabase(url, (quoted) => `drop database ${quoted} with (force)`),
+  };
 }

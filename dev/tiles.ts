@@ -1,0 +1,3 @@
+export async function prepareTiles(_options: { extract?: string; folder?: string }): Promise<string | null> {
+  return null;
+}
