@@ -1,5 +1,5 @@
 import type { DocumentsAdapter } from '@periyol/mobile/src/device/documents/types';
-import { handOver } from '../controls';
+import { controls, handOver } from '../controls';
 import { chooseFile } from './chooseFile';
 
 export const adapter: DocumentsAdapter = {
@@ -12,4 +12,5 @@ export const adapter: DocumentsAdapter = {
     const file = await chooseFile();
     return file && { sizeBytes: file.size, readText: () => file.text() };
   },
+  clearCopies: () => controls.setState({ handovers: [] }),
 };

@@ -1,11 +1,14 @@
 // Writes src/generated/: everything that the app bundles but nobody edits by hand.
+import { readGuide } from '@periyol/content/readGuide';
 import { generateCatalogues } from './generateCatalogues';
+import { generateCovers } from './generateCovers';
 import { generateFonts } from './generateFonts';
 import { generateGuide } from './generateGuide';
 
 async function generate(): Promise<void> {
+  const guide = await readGuide();
   const languages = await generateCatalogues();
-  await Promise.all([generateGuide(languages), generateFonts()]);
+  await Promise.all([generateGuide(guide, languages), generateCovers(guide), generateFonts()]);
 }
 
 generate().catch((error: unknown) => {

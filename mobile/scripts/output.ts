@@ -1,6 +1,7 @@
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+export const CONTENT_FOLDER = path.join(__dirname, '../../content');
 export const SOURCE_FOLDER = path.join(__dirname, '../src');
 export const LOCALES_FOLDER = path.join(SOURCE_FOLDER, 'i18n/locales');
 

@@ -29,6 +29,11 @@ export function PhraseRow({ phrase }: { phrase: Localized<Phrase> }): ReactNode 
         {meaning !== turkish && (
           <Text color="secondary">{partlyEnglish ? t('common.inEnglish', { text: meaning }) : meaning}</Text>
         )}
+        {meaning !== turkish && (
+          <Text variant="small" color="accent" language="en">
+            {pronunciation}
+          </Text>
+        )}
       </Tap>
       <IconButton
         icon="volume-high"

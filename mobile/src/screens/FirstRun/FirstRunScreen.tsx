@@ -9,8 +9,12 @@ import { Hero } from '../../components/Hero';
 import { Preferences } from '../../components/preferences/Preferences';
 import { StorageNotice } from '../../components/StorageNotice';
 import { LazyPackCard } from '../../components/pack/LazyPackCard';
+import { AfterFirstScreen } from '../../loading/AfterFirstScreen';
+import { lazyPart } from '../../loading/lazyPart';
 import { useChangeSettings } from '../../stores/settings';
 import { useStyles } from './styles';
+
+const DeletionStatus = lazyPart(async () => (await import('./DeletionStatus')).DeletionStatus);
 
 export function FirstRunScreen(): ReactNode {
   const styles = useStyles();
@@ -31,6 +35,9 @@ export function FirstRunScreen(): ReactNode {
         />
         <View style={styles.column}>
           <StorageNotice />
+          <AfterFirstScreen>
+            <DeletionStatus />
+          </AfterFirstScreen>
           <Preferences />
           <LazyPackCard placement="firstRun" />
         </View>

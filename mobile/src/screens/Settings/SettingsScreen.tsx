@@ -6,6 +6,7 @@ import { PackCard } from '../../components/pack/PackCard';
 import { Preferences } from '../../components/preferences/Preferences';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/types';
+import { AiGuideSetting } from './AiGuideSetting';
 import { AlertSettings } from './AlertSettings';
 import { DataSettings } from './DataSettings';
 
@@ -16,6 +17,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNo
       <Preferences />
       <AlertSettings />
       <PackCard placement="settings" />
+      <AiGuideSetting />
       <DataSettings />
       <Card>
         <ListRow

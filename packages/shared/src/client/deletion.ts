@@ -1,5 +1,8 @@
+import { deletionReplySchema } from '../schemas/deletion';
 import type { Transport } from './transport';
 
-export function deletionCalls(_transport: Transport): object {
-  return {};
+export function deletionCalls(transport: Transport): { request(): Promise<unknown> } {
+  return {
+    request: () => transport.post('/delete', { installId: transport.installId }, deletionReplySchema),
+  };
 }

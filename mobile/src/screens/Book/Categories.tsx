@@ -1,0 +1,75 @@
+import type { OfferChoice } from '@periyol/shared/rules/chooseOffers';
+import { tourCategorySchema } from '@periyol/shared/schemas/advice';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { Chip, ChipGroup } from '../../components/Chip';
+import { Grid } from '../../components/Grid';
+import { Heading } from '../../components/Heading';
+import { Tile } from '../../components/Tile';
+import { useGuide } from '../../guide/useGuide';
+import { pastelOf } from '../../theme/palettes';
+import { useStyles } from './styles';
+
+type Category = OfferChoice['category'];
+
+export function CategoryChips({
+  chosen,
+  onChoose,
+}: {
+  chosen: Category;
+  onChoose: (category: Category) => void;
+}): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ChipGroup scroll label={t('book.categories')}>
+      {[null, ...tourCategorySchema.options].map((category) => (
+        <Chip
+          key={category}
+          label={t(`book.category.${category ?? 'all'}`)}
+          chosen={category === chosen}
+          onPress={() => onChoose(category)}
+        />
+      ))}
+    </ChipGroup>
+  );
+}
+
+export function Categories({
+  inOneLine,
+  onChoose,
+}: {
+  inOneLine: boolean;
+  onChoose: (category: Category) => void;
+}): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  const tiles = useGuide().tours.map(({ id, picture, typicalPrices }) => (
+    <Tile
+      key={id}
+      title={t(`book.category.${id}`)}
+      caption={t(typicalPrices.length > 0 ? 'book.adviceAndPrices' : 'book.advice')}
+      pastel={pastelOf(id)}
+      picture={picture}
+      onPress={() => onChoose(id)}
+      style={inOneLine && styles.lineTile}
+    />
+  ));
+  return (
+    <>
+      <Heading title={t('book.beforeYouBook')} />
+      {inOneLine ? (
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.line}
+          contentContainerStyle={styles.lineContent}
+        >
+          {tiles}
+        </ScrollView>
+      ) : (
+        <Grid>{tiles}</Grid>
+      )}
+    </>
+  );
+}
