@@ -22,6 +22,6 @@ export async function generateGuide(guide: Guide, languages: Language[]): Promis
   await writeGenerated('guide/searchNames.json', JSON.stringify(collectSearchNames(guide)));
   await writeGenerated(
     'valleyPaths.json',
-    await readFile(path.join(CONTENT_FOLDER, 'guide/valley-paths.geojson')).catch(() => '{}'),
+    await readFile(path.join(CONTENT_FOLDER, 'guide/valley-paths.geojson')),
   );
 }
