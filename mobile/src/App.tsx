@@ -10,7 +10,7 @@ import { useLoaded } from './loading/arrivals';
 import { Boundary } from './loading/Boundary';
 import { Navigation } from './navigation/Navigation';
 import { CrashNotice } from './navigation/ScreenBoundary';
-import { FirstRun } from './navigation/screens/guide';
+import { FirstRunScreen } from './screens/FirstRun/FirstRunScreen';
 import { ServicesContext, useServices } from './services/context';
 import { createServices, type Surroundings } from './services/createServices';
 import { startUp } from './services/startUp';
@@ -35,7 +35,7 @@ function Shell(): ReactNode {
                 </ScrollView>
               )}
             >
-              {firstRunDone ? <Navigation /> : <FirstRun />}
+              {firstRunDone ? <Navigation /> : <FirstRunScreen />}
             </Boundary>
             <ToastHost />
           </Mirrored>

@@ -1,7 +1,6 @@
 import { loadListing } from '../guide/useGuide';
 import { translatorFor } from '../i18n/translator';
 import { loadOnce } from '../loading/arrivals';
-import { FirstRun } from '../navigation/screens/guide';
 import { settingsStore } from '../stores/settings';
 import { loadFonts } from '../theme/fonts';
 import { perApp } from './perApp';
@@ -13,12 +12,8 @@ export const startUp = perApp((services) =>
     const fonts = loadFonts().catch(() => undefined);
     const settings = services.stores.open(settingsStore);
     await settings.loaded;
-    const { lang, firstRunDone } = settings.state.getState();
+    const { lang } = settings.state.getState();
     // A screen reports its own failure, with the 112 button still in reach.
-    await Promise.allSettled([
-      fonts,
-      translatorFor(lang),
-      firstRunDone ? loadListing(services, lang) : FirstRun.preload(),
-    ]);
+    await Promise.allSettled([fonts, translatorFor(lang), loadListing(services, lang)]);
   })(),
 );

@@ -3,11 +3,9 @@ import type { Point } from '@periyol/shared/rules/geo';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Boundary } from '../../loading/Boundary';
-import { lazyPart } from '../../loading/lazyPart';
+import { AddToRouteSheet } from '../AddToRouteSheet';
 import { Button } from '../Button';
 import { DirectionsSheet } from '../DirectionsSheet';
-
-const AddToRouteSheet = lazyPart(async () => (await import('../AddToRouteSheet')).AddToRouteSheet);
 
 interface Site {
   kind: 'place' | 'region' | 'trail';

@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { AfterFirstScreen } from '../../loading/AfterFirstScreen';
-import { lazyPart } from '../../loading/lazyPart';
+import { laterPart } from '../../loading/laterPart';
 
-const PackCard = lazyPart(async () => (await import('./PackCard')).PackCard);
+const PackCard = laterPart('PackCard');
 
 /** For the two screens that open the app, which must not wait for the networking code. */
 export function LazyPackCard(props: ComponentProps<typeof PackCard>): ReactNode {

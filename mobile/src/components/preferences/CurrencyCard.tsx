@@ -1,63 +1,18 @@
-import { foldForSearch } from '@periyol/shared/rules/foldForSearch';
-import { HOME_CURRENCIES, type HomeCurrency } from '@periyol/shared/rules/homeCurrencies';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useChangeSettings, useSetting } from '../../stores/settings';
+import { Boundary } from '../../loading/Boundary';
+import { laterPart } from '../../loading/laterPart';
+import { useSetting } from '../../stores/settings';
 import { Card } from '../Card';
-import { Field } from '../Field';
 import { ListRow } from '../ListRow';
-import { Sheet } from '../Sheet';
-import { Text } from '../Text';
 
-function CurrencyList({
-  chosen,
-  onChoose,
-}: {
-  chosen: HomeCurrency;
-  onChoose: (code: HomeCurrency) => void;
-}): ReactNode {
-  const { t } = useTranslation();
-  const [query, setQuery] = useState('');
-  const matching = HOME_CURRENCIES.filter((code) =>
-    foldForSearch(`${code} ${t(`currencies.${code}`)}`).includes(foldForSearch(query)),
-  );
-  return (
-    <>
-      <Field
-        label={t('settings.currency.search')}
-        value={query}
-        onChangeText={setQuery}
-        autoCorrect={false}
-      />
-      {matching.length === 0 && <Text color="secondary">{t('settings.currency.none')}</Text>}
-      <View role="radiogroup" aria-label={t('settings.currency.title')}>
-        {matching.map((code) => (
-          <ListRow
-            key={code}
-            role="radio"
-            aria-checked={code === chosen}
-            title={t(`currencies.${code}`)}
-            caption={code}
-            color={code === chosen ? 'accent' : undefined}
-            endIcon={code === chosen ? 'check' : null}
-            onPress={() => onChoose(code)}
-          />
-        ))}
-      </View>
-    </>
-  );
-}
+const CurrencySheet = laterPart('CurrencySheet');
 
 export function CurrencyCard(): ReactNode {
   const { t } = useTranslation();
   const chosen = useSetting('homeCurrency');
-  const change = useChangeSettings();
-  const [open, setOpen] = useState(false);
-  const choose = (homeCurrency: HomeCurrency): void => {
-    change({ homeCurrency });
-    setOpen(false);
-  };
+  // Null until first asked for, so that First run does not wait for the sheet's code.
+  const [open, setOpen] = useState<boolean | null>(null);
   return (
     <Card title={t('settings.currency.title')}>
       <ListRow
@@ -66,9 +21,11 @@ export function CurrencyCard(): ReactNode {
         caption={t('settings.currency.why')}
         onPress={() => setOpen(true)}
       />
-      <Sheet open={open} onClose={() => setOpen(false)} title={t('settings.currency.title')}>
-        <CurrencyList chosen={chosen} onChoose={choose} />
-      </Sheet>
+      {open !== null && (
+        <Boundary>
+          <CurrencySheet open={open} onClose={() => setOpen(false)} />
+        </Boundary>
+      )}
     </Card>
   );
 }

@@ -1,8 +1,8 @@
-import { lazyPart } from '../../loading/lazyPart';
+import { laterPart } from '../../loading/laterPart';
 
 export type BalloonsParams = { Weather: undefined; Converter: undefined };
 
 export const balloonsScreens = {
-  Weather: lazyPart(async () => (await import('../../screens/Weather/WeatherScreen')).WeatherScreen),
-  Converter: lazyPart(async () => (await import('../../screens/Converter/ConverterScreen')).ConverterScreen),
+  Weather: laterPart('WeatherScreen'),
+  Converter: laterPart('ConverterScreen'),
 };

@@ -1,11 +1,9 @@
 import type { Offer } from '@periyol/shared/schemas/offer';
-import { lazyPart } from '../../loading/lazyPart';
+import { laterPart } from '../../loading/laterPart';
 
 export type BookParams = { CompareOffers: { offers: Offer[] }; Privacy: undefined };
 
 export const bookScreens = {
-  CompareOffers: lazyPart(
-    async () => (await import('../../screens/CompareOffers/CompareOffersScreen')).CompareOffersScreen,
-  ),
-  Privacy: lazyPart(async () => (await import('../../screens/Privacy/PrivacyScreen')).PrivacyScreen),
+  CompareOffers: laterPart('CompareOffersScreen'),
+  Privacy: laterPart('PrivacyScreen'),
 };

@@ -1,4 +1,4 @@
-import { lazyPart } from '../../loading/lazyPart';
+import { laterPart } from '../../loading/laterPart';
 
 export type GuideParams = {
   Place: { id: string };
@@ -15,25 +15,15 @@ export type GuideParams = {
 };
 
 export const guideScreens = {
-  Place: lazyPart(async () => (await import('../../screens/Place/PlaceScreen')).PlaceScreen),
-  Region: lazyPart(async () => (await import('../../screens/Region/RegionScreen')).RegionScreen),
-  Trail: lazyPart(async () => (await import('../../screens/Trail/TrailScreen')).TrailScreen),
-  Food: lazyPart(async () => (await import('../../screens/Food/FoodScreen')).FoodScreen),
-  Terminal: lazyPart(async () => (await import('../../screens/Terminal/TerminalScreen')).TerminalScreen),
-  TransportLink: lazyPart(
-    async () => (await import('../../screens/TransportLink/TransportLinkScreen')).TransportLinkScreen,
-  ),
-  MuseumPass: lazyPart(
-    async () => (await import('../../screens/MuseumPass/MuseumPassScreen')).MuseumPassScreen,
-  ),
-  Safety: lazyPart(async () => (await import('../../screens/Safety/SafetyScreen')).SafetyScreen),
-  ShowTurkish: lazyPart(
-    async () => (await import('../../screens/ShowTurkish/ShowTurkishScreen')).ShowTurkishScreen,
-  ),
-  Settings: lazyPart(async () => (await import('../../screens/Settings/SettingsScreen')).SettingsScreen),
-  About: lazyPart(async () => (await import('../../screens/About/AboutScreen')).AboutScreen),
+  Place: laterPart('PlaceScreen'),
+  Region: laterPart('RegionScreen'),
+  Trail: laterPart('TrailScreen'),
+  Food: laterPart('FoodScreen'),
+  Terminal: laterPart('TerminalScreen'),
+  TransportLink: laterPart('TransportLinkScreen'),
+  MuseumPass: laterPart('MuseumPassScreen'),
+  Safety: laterPart('SafetyScreen'),
+  ShowTurkish: laterPart('ShowTurkishScreen'),
+  Settings: laterPart('SettingsScreen'),
+  About: laterPart('AboutScreen'),
 };
-
-export const FirstRun = lazyPart(
-  async () => (await import('../../screens/FirstRun/FirstRunScreen')).FirstRunScreen,
-);

@@ -1,4 +1,4 @@
-import { lazyPart } from '../../loading/lazyPart';
+import { laterPart } from '../../loading/laterPart';
 
 export type OwnStopKind = 'flight' | 'booking' | 'pin' | 'break';
 
@@ -16,17 +16,11 @@ export type PlannerParams = {
 };
 
 export const plannerScreens = {
-  ReadyPlan: lazyPart(async () => (await import('../../screens/ReadyPlan/ReadyPlanScreen')).ReadyPlanScreen),
-  RouteEditor: lazyPart(
-    async () => (await import('../../screens/RouteEditor/RouteEditorScreen')).RouteEditorScreen,
-  ),
-  RouteDetails: lazyPart(
-    async () => (await import('../../screens/RouteDetails/RouteDetailsScreen')).RouteDetailsScreen,
-  ),
-  AddStop: lazyPart(async () => (await import('../../screens/AddStop/AddStopScreen')).AddStopScreen),
-  OwnStop: lazyPart(async () => (await import('../../screens/OwnStop/OwnStopScreen')).OwnStopScreen),
-  Stay: lazyPart(async () => (await import('../../screens/Stay/StayScreen')).StayScreen),
-  TakeMeHere: lazyPart(
-    async () => (await import('../../screens/TakeMeHere/TakeMeHereScreen')).TakeMeHereScreen,
-  ),
+  ReadyPlan: laterPart('ReadyPlanScreen'),
+  RouteEditor: laterPart('RouteEditorScreen'),
+  RouteDetails: laterPart('RouteDetailsScreen'),
+  AddStop: laterPart('AddStopScreen'),
+  OwnStop: laterPart('OwnStopScreen'),
+  Stay: laterPart('StayScreen'),
+  TakeMeHere: laterPart('TakeMeHereScreen'),
 };

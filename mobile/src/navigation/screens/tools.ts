@@ -1,4 +1,4 @@
-import { lazyPart } from '../../loading/lazyPart';
+import { laterPart } from '../../loading/laterPart';
 
 export type ToolsParams = {
   MenuTranslator: undefined;
@@ -14,27 +14,14 @@ export type ToolsParams = {
 };
 
 export const toolsScreens = {
-  MenuTranslator: lazyPart(
-    async () => (await import('../../screens/MenuTranslator/MenuTranslatorScreen')).MenuTranslatorScreen,
-  ),
-  MenuReview: lazyPart(
-    async () => (await import('../../screens/MenuReview/MenuReviewScreen')).MenuReviewScreen,
-  ),
-  MenuResult: lazyPart(
-    async () => (await import('../../screens/MenuResult/MenuResultScreen')).MenuResultScreen,
-  ),
-  VoiceTranslator: lazyPart(
-    async () => (await import('../../screens/VoiceTranslator/VoiceTranslatorScreen')).VoiceTranslatorScreen,
-  ),
-  TextTranslator: lazyPart(
-    async () => (await import('../../screens/TextTranslator/TextTranslatorScreen')).TextTranslatorScreen,
-  ),
-  TranslationHistory: lazyPart(
-    async () =>
-      (await import('../../screens/TranslationHistory/TranslationHistoryScreen')).TranslationHistoryScreen,
-  ),
-  DietCards: lazyPart(async () => (await import('../../screens/DietCards/DietCardsScreen')).DietCardsScreen),
-  DietCard: lazyPart(async () => (await import('../../screens/DietCard/DietCardScreen')).DietCardScreen),
-  Phrases: lazyPart(async () => (await import('../../screens/Phrases/PhrasesScreen')).PhrasesScreen),
-  AiGuide: lazyPart(async () => (await import('../../screens/AiGuide/AiGuideScreen')).AiGuideScreen),
+  MenuTranslator: laterPart('MenuTranslatorScreen'),
+  MenuReview: laterPart('MenuReviewScreen'),
+  MenuResult: laterPart('MenuResultScreen'),
+  VoiceTranslator: laterPart('VoiceTranslatorScreen'),
+  TextTranslator: laterPart('TextTranslatorScreen'),
+  TranslationHistory: laterPart('TranslationHistoryScreen'),
+  DietCards: laterPart('DietCardsScreen'),
+  DietCard: laterPart('DietCardScreen'),
+  Phrases: laterPart('PhrasesScreen'),
+  AiGuide: laterPart('AiGuideScreen'),
 };

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Hero } from '../../components/Hero';
 import { Tap } from '../../components/Tap';
 import { AfterFirstScreen } from '../../loading/AfterFirstScreen';
-import { lazyPart } from '../../loading/lazyPart';
+import { laterPart } from '../../loading/laterPart';
 import { useListing } from '../../guide/useGuide';
 import { DAWN_BALLOONS } from '../../components/Cover';
 
-const TodayCard = lazyPart(async () => (await import('./TodayCard')).TodayCard);
+const TodayCard = laterPart('TodayCard');
 
 /** Today's card during a trip, then the featured plan. */
 export const ExploreTop = memo(function ExploreTop(): ReactNode {

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { LazyPackCard } from '../../components/pack/LazyPackCard';
 import { AfterFirstScreen } from '../../loading/AfterFirstScreen';
-import { lazyPart } from '../../loading/lazyPart';
+import { laterPart } from '../../loading/laterPart';
 import type { ListName } from './lists';
 import { useStyles } from './styles';
 
-const ListAdvice = lazyPart(async () => (await import('./ListAdvice')).ListAdvice);
+const ListAdvice = laterPart('ListAdvice');
 
 export function ListEnd({ list }: { list: ListName }): ReactNode {
   const styles = useStyles();

@@ -10,11 +10,11 @@ import { Preferences } from '../../components/preferences/Preferences';
 import { StorageNotice } from '../../components/StorageNotice';
 import { LazyPackCard } from '../../components/pack/LazyPackCard';
 import { AfterFirstScreen } from '../../loading/AfterFirstScreen';
-import { lazyPart } from '../../loading/lazyPart';
+import { laterPart } from '../../loading/laterPart';
 import { useChangeSettings } from '../../stores/settings';
 import { useStyles } from './styles';
 
-const DeletionStatus = lazyPart(async () => (await import('./DeletionStatus')).DeletionStatus);
+const DeletionStatus = laterPart('DeletionStatus');
 
 export function FirstRunScreen(): ReactNode {
   const styles = useStyles();

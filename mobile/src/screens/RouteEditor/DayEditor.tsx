@@ -9,7 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/Toast';
-import { SortableList } from '../../gestures/SortableList';
+import { SortableList } from '../../gestures';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useSheet } from '../../hooks/useSheet';
 import { useLanguage } from '../../i18n/useLanguage';

@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('@periyol/mobile/scripts/createMetroConfig');
+
+module.exports = createMetroConfig(__dirname);

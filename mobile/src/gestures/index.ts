@@ -1,0 +1,8 @@
+// Reanimated and gesture-handler weigh as much as the first screen, so what needs them loads apart.
+import { lazyPart } from '../loading/lazyPart';
+import type * as parts from './parts';
+
+const sortableList = lazyPart(async () => (await import('./parts')).SortableList);
+
+export const SortableList = sortableList as typeof parts.SortableList;
+export const gestureParts = [sortableList];
