@@ -5,12 +5,14 @@ import type { Route } from '@periyol/shared/schemas/route';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Card } from '../components/Card';
 import { FlagHeadline } from '../components/FlagHeadline';
 import { ListRow } from '../components/ListRow';
 import { Tag } from '../components/Tag';
 import { Text } from '../components/Text';
 import { Boundary } from '../loading/Boundary';
+import { GUTTER } from '../theme/tokens';
 import { NextStop } from './NextStop';
 import { useSchedule } from './usePlanning';
 import { dotted, useWording } from './useWording';
@@ -27,6 +29,7 @@ export function Today({ route, dayIndex, now }: { route: Route; dayIndex: number
   const done = day.visits.filter(({ stop }) => stop.done).length;
   return (
     <Card
+      style={styles.card}
       role="region"
       aria-label={t('planner.today.title')}
       title={dotted(t('planner.today.title'), wording.day(dayIndex))}
@@ -57,3 +60,5 @@ export function Today({ route, dayIndex, now }: { route: Route; dayIndex: number
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { margin: GUTTER } });

@@ -11,7 +11,7 @@ interface Wording {
   dates: (dates: (PlainDate | null | undefined)[]) => string;
   leg: (leg: Pick<Leg, 'minutes' | 'isRoadTime'>) => string;
   stops: (days: DaySchedule[]) => string;
-  totals: (days: DaySchedule[]) => string;
+  totals: (days: DaySchedule[]) => [visit: string, travel: string];
 }
 
 /** Joins the parts that are there with a middle dot. */
@@ -26,7 +26,7 @@ export function useWording(): Wording {
   const time = (minute: number): string =>
     clockTime(minute) + (dayOffset(minute) > 0 ? ` (+${dayOffset(minute)})` : '');
   const total = (days: DaySchedule[], part: 'visitMinutes' | 'travelMinutes'): string =>
-    format.duration(days.reduce((sum, day) => sum + day[part], 0)).replaceAll(' ', '\u00a0');
+    format.duration(days.reduce((sum, day) => sum + day[part], 0));
 
   return {
     time,
@@ -36,7 +36,9 @@ export function useWording(): Wording {
     leg: ({ minutes, isRoadTime }) =>
       t(isRoadTime ? 'planner.leg.byRoad' : 'planner.leg.estimate', { duration: format.duration(minutes) }),
     stops: (days) => t('planner.stops', { count: days.flatMap(({ visits }) => visits).length }),
-    totals: (days) =>
-      t('planner.totals', { visit: total(days, 'visitMinutes'), travel: total(days, 'travelMinutes') }),
+    totals: (days) => [
+      t('planner.visitTotal', { duration: total(days, 'visitMinutes') }),
+      t('planner.travelTotal', { duration: total(days, 'travelMinutes') }),
+    ],
   };
 }

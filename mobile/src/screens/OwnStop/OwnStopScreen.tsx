@@ -12,6 +12,7 @@ import { FormField } from '../../components/form/FormField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { MomentField } from '../../components/form/MomentField';
 import { Notice } from '../../components/Notice';
+import { useToast } from '../../components/Toast';
 import type { ScreenProps } from '../../navigation/types';
 import { PhoneField } from '../../planner/PhoneField';
 import { PointField } from '../../planner/PointField';
@@ -26,6 +27,7 @@ export function OwnStopScreen({ route: { params }, navigation }: ScreenProps<'Ow
   const { t } = useTranslation();
   const wording = useWording();
   const planning = usePlanning();
+  const toast = useToast();
   const routes = useRouteActions();
   const { system } = useServices().device;
   const route = useSavedRoute(routeId);
@@ -47,6 +49,7 @@ export function OwnStopScreen({ route: { params }, navigation }: ScreenProps<'Ow
         ? changeStop(current, stop.id, () => stop)
         : fitStop(current, stop, dayIndex, planning);
     });
+    if (!saved) toast({ message: t('planner.add.added', { name: route?.name }) });
     navigation.popTo('RouteEditor', { id: routeId, dayIndex });
   };
 
@@ -54,7 +57,12 @@ export function OwnStopScreen({ route: { params }, navigation }: ScreenProps<'Ow
     <FormScreen title={title} form={form} onSave={save}>
       <Eyebrow>{wording.day(dayIndex, route && dateOfDay(route, dayIndex))}</Eyebrow>
       {isFlight && !saved && (
-        <Notice tone="accent" icon="airballoon-outline" title={t('planner.form.flightAdvice')} />
+        <Notice
+          tone="accent"
+          icon="airballoon-outline"
+          title={t('planner.form.flightAdvice')}
+          detail={route?.startDate ? undefined : t('planner.form.flightNeedsDate')}
+        />
       )}
       <FormField
         control={control}

@@ -8,7 +8,7 @@ import { LargeCard } from '../../components/LargeCard';
 import { useGuide } from '../../guide/useGuide';
 import { previewPlan } from '../../planner/previewPlan';
 import { useAddReadyPlan } from '../../planner/useAddReadyPlan';
-import { useWording } from '../../planner/useWording';
+import { dotted, useWording } from '../../planner/useWording';
 
 // Lilac is kept for the visitor's own routes.
 const PASTELS = ['apricot', 'sky', 'sage', 'rose'] as const;
@@ -29,8 +29,8 @@ export function ReadyPlanCard({
   return (
     <LargeCard
       title={plan.names}
-      status={t('planner.days', { count: plan.days })}
-      lines={[wording.stops(days), wording.totals(days)]}
+      status={dotted(t('planner.days', { count: plan.days }), wording.stops(days))}
+      lines={wording.totals(days)}
       pastel={PASTELS[position % PASTELS.length] ?? 'peach'}
       picture={plan.picture}
       onPress={() => navigation.navigate('ReadyPlan', { id: plan.id })}

@@ -41,7 +41,7 @@ export function SavedRouteCard({ route }: { route: Route }): ReactNode {
           wording.dates([route.startDate, days.at(-1)?.date]) || t('planner.days', { count: days.length }),
           wording.stops(days),
         ),
-        wording.totals(days),
+        ...wording.totals(days),
       ]}
       pastel="lilac"
       picture={firstPlace?.picture ?? DAWN_BALLOONS}

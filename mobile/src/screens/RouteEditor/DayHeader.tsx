@@ -65,8 +65,8 @@ export function DayHeader({ editor }: { editor: Editor }): ReactNode {
             onPress={() => options.show()}
           />
           <Button kind="plain" icon="share-variant" label={t('common.share')} onPress={() => share.show()} />
-          <Button
-            kind="plain"
+          <IconButton
+            color="accent"
             icon="dots-horizontal"
             label={t('planner.options')}
             onPress={() => options.show()}

@@ -12,7 +12,7 @@ import { dotted } from '../../planner/useWording';
 export function PassAdvice({ verdict, onAbout }: { verdict: PassVerdict; onAbout: () => void }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { pass, price, covered, firstDayIndex, saving, restsOnReports, isVerified } = verdict;
+  const { pass, price, covered, firstDayIndex, saving, restsOnReports, mayBeWorthMore, isVerified } = verdict;
   const money = (amount: number): string => formatMoney(amount, price.currency, language);
   return (
     <Card
@@ -22,6 +22,7 @@ export function PassAdvice({ verdict, onAbout }: { verdict: PassVerdict; onAbout
       <Text variant="label" color={saving > 0 ? 'success' : 'text'}>
         {saving > 0 ? t('planner.fees.passSaves', { amount: money(saving) }) : t('planner.fees.passLoses')}
       </Text>
+      {saving <= 0 && mayBeWorthMore && <Text>{t('planner.fees.passMayWin')}</Text>}
       <Text color="secondary">
         {t('planner.fees.passCovers', { number: firstDayIndex + 1, amount: money(covered) })}
       </Text>

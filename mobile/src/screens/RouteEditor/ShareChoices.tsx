@@ -30,7 +30,7 @@ export function ShareChoices({
 
   const asText = (): string => {
     const paragraphs = days.flatMap((day, dayIndex) => [
-      `${wording.day(dayIndex, day.date)}\n${wording.totals([day])}`,
+      `${wording.day(dayIndex, day.date)}\n${dotted(...wording.totals([day]))}`,
       ...day.visits.map((visit) =>
         [dotted(wording.span(visit), visit.name), sharedLink(visit)].filter(Boolean).join('\n'),
       ),

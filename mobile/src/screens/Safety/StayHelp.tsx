@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
 import { useLinks } from '../../hooks/useLinks';
 import type { Position } from '../../hooks/usePosition';
 import { stayStore } from '../../stores/stay';
@@ -23,7 +23,8 @@ export function StayHelp({ position: { fix, now } }: { position: Position }): Re
 
   const { name, phone } = stay;
   return (
-    <Card title={name}>
+    <>
+      <Text variant="row">{name}</Text>
       {phone === '' ? (
         <ListRow
           icon="phone-plus-outline"
@@ -46,6 +47,6 @@ export function StayHelp({ position: { fix, now } }: { position: Position }): Re
         title={t('planner.stay.takeMe')}
         onPress={() => navigation.navigate('TakeMeHere')}
       />
-    </Card>
+    </>
   );
 }

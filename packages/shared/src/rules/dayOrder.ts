@@ -2,6 +2,7 @@ import type { Route } from '../schemas/route';
 import { minuteOfDay } from './dayClock';
 import { bookedMinute, scheduleDay, type DaySchedule, type Planning } from './daySchedule';
 import { isEvening } from './fitStop';
+import { legMode } from './legMode';
 import { EMPTY_DAY } from './newRoute';
 import { LATE_MINUTE_COST, punctualOrder, type Errand } from './punctualOrder';
 import { reorderDay } from './routeEdits';
@@ -59,19 +60,25 @@ export function proposeOrder(
   dayIndex: number,
   { guide, stay }: Planning,
 ): OrderProposal | null {
-  const { startMode, startTime } = route.days[dayIndex] ?? EMPTY_DAY;
+  const { startMode, farMode, startTime } = route.days[dayIndex] ?? EMPTY_DAY;
   const current = scheduleDay(route, dayIndex, { guide, stay });
   const movable = current.visits.filter((visit) => !keepsItsTurn(visit));
   const errands = toErrands(movable, current);
 
-  const home = { entry: current.stay?.point, exit: current.stay?.point, mode: startMode };
+  const home = {
+    entry: current.stay?.point,
+    exit: current.stay?.point,
+    wayOn: { travelMode: startMode, farMode },
+  };
   const ends = [
     home,
-    ...movable.map(({ entry, exit, stop }) => ({ entry, exit: exit ?? entry, mode: stop.travelMode })),
+    ...movable.map(({ entry, exit, stop }) => ({ entry, exit: exit ?? entry, wayOn: stop })),
     home,
   ];
-  const minutes = ends.map(({ exit, mode }) =>
-    ends.map(({ entry }) => (exit && entry ? estimateTravelMinutes(exit, entry, mode) : 0)),
+  const minutes = ends.map(({ exit, wayOn }) =>
+    ends.map(({ entry }) =>
+      exit && entry ? estimateTravelMinutes(exit, entry, legMode(wayOn, exit, entry)) : 0,
+    ),
   );
 
   let rows: number[];

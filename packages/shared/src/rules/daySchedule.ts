@@ -3,6 +3,7 @@ import { arrivalMinute } from './arrival';
 import { minuteOfDay } from './dayClock';
 import { distanceKm, type Point } from './geo';
 import { istanbulTime } from './istanbulTime';
+import { legMode, type WayOn } from './legMode';
 import { EMPTY_DAY } from './newRoute';
 import type { PlainDate } from './plainDate';
 import { dateOfDay, stayOn } from './routeDates';
@@ -72,7 +73,7 @@ export interface Planning {
 
 interface Whereabouts {
   point: Point;
-  mode: TravelMode;
+  wayOn: WayOn;
   stopId: string | null;
   inGuide: boolean;
 }
@@ -87,10 +88,10 @@ function legTo(
   { roadMinutes }: Planning,
 ): Leg | null {
   if (!here || !entry || distanceKm(here.point, entry) === 0) return null;
-  const journey = { from: here.point, to: entry, mode: here.mode };
+  const journey = { from: here.point, to: entry, mode: legMode(here.wayOn, here.point, entry) };
   const isPublic = here.inGuide && inGuide;
   const byRoad = isPublic ? roadMinutes?.(journey) : undefined;
-  const minutes = byRoad ?? estimateTravelMinutes(here.point, entry, here.mode);
+  const minutes = byRoad ?? estimateTravelMinutes(here.point, entry, journey.mode);
   return {
     ...journey,
     fromStopId: here.stopId,
@@ -125,14 +126,14 @@ export function scheduleDay(route: Route, dayIndex: number, planning: Planning):
 
   let here: Whereabouts | null = stay && {
     point: stay.point,
-    mode: day.startMode,
+    wayOn: { travelMode: day.startMode, farMode: day.farMode },
     stopId: null,
     inGuide: false,
   };
   const reached = resolved.map((visit): ReachedVisit => {
     const legIn = legTo(here, visit, planning);
     const point = visit.exit ?? visit.entry;
-    if (point) here = { point, mode: visit.stop.travelMode, stopId: visit.stop.id, inGuide: visit.inGuide };
+    if (point) here = { point, wayOn: visit.stop, stopId: visit.stop.id, inGuide: visit.inGuide };
     return { ...visit, legIn };
   });
 

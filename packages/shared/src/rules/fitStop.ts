@@ -47,11 +47,15 @@ export function fitStop(route: Route, stop: Stop, dayIndex: number, planning: Pl
   return putStop(route, stop, dayIndex, position);
 }
 
-/** Adds a new stop, which goes on by the same means as the day does. */
+/** Adds a new stop, which goes on by car if the day has one, or else as its last stop does. */
 export function addStop(route: Route, stop: Stop, dayIndex: number, planning: Planning): Route {
   const day = route.days[dayIndex];
-  const travelMode = day?.stops.at(-1)?.travelMode ?? day?.startMode ?? stop.travelMode;
-  return fitStop(route, { ...stop, travelMode }, dayIndex, planning);
+  const like = day?.stops.find(({ travelMode }) => travelMode === 'drive') ?? day?.stops.at(-1);
+  const wayOn = {
+    travelMode: like?.travelMode ?? day?.startMode ?? stop.travelMode,
+    farMode: (like ?? day)?.farMode,
+  };
+  return fitStop(route, { ...stop, ...wayOn }, dayIndex, planning);
 }
 
 /** Exchanges two days' plans. Bookings stay on their dates, fitted in among the stops that arrive. */

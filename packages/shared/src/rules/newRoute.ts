@@ -4,6 +4,7 @@ import type { Route, RouteDay, Stop } from '../schemas/route';
 import type { Trail } from '../schemas/trail';
 import type { LocalGuide, Localized } from './localize';
 import { MAX_NAME_LENGTH, VISIT_MINUTES } from './routeLimits';
+import type { TravelMode } from './travelTime';
 
 /** Where new ids and the time come from, so that the rules stay pure. */
 export interface Stamps {
@@ -57,12 +58,22 @@ export function routeFromPlan(
 ): Route {
   const sites = [...guide.places, ...guide.regions];
   const needsCar = plan.stops.some(({ travelMode }) => travelMode === 'drive');
+  const farMode: TravelMode = needsCar ? 'drive' : 'transit';
   const days = Array.from({ length: plan.days }, (_, dayIndex): RouteDay => {
     const stops = plan.stops.flatMap(({ placeId, day, visitMinutes, travelMode }) => {
       const site = day === dayIndex + 1 && sites.find(({ id }) => id === placeId);
-      return site ? [{ ...placeStop(site, stamps.newId()), visitMinutes, travelMode }] : [];
+      return site
+        ? [
+            {
+              ...placeStop(site, stamps.newId()),
+              visitMinutes,
+              travelMode,
+              ...(travelMode === 'walk' && { farMode }),
+            },
+          ]
+        : [];
     });
-    return { ...EMPTY_DAY, startMode: needsCar ? 'drive' : 'walk', stops };
+    return { ...EMPTY_DAY, startMode: needsCar ? 'drive' : 'walk', farMode, stops };
   });
   const name = [...plan.names].slice(0, MAX_NAME_LENGTH).join('');
   return { ...emptyRoute({ name, startDate: null }, stamps), sourcePlanId: plan.id, days };

@@ -61,11 +61,16 @@ export function setLegMode(
   fromStopId: string | null,
   travelMode: TravelMode,
 ): Route {
-  if (fromStopId === null) return changeDay(route, dayIndex, () => ({ startMode: travelMode }));
+  if (fromStopId === null)
+    return changeDay(route, dayIndex, () => ({ startMode: travelMode, farMode: undefined }));
   return changeDay(route, dayIndex, ({ stops }) => {
     // Whoever walks to the last stop has no car there, so its way on follows suit.
     const changed = stops.at(-2)?.id === fromStopId ? [fromStopId, stops.at(-1)?.id] : [fromStopId];
-    return { stops: stops.map((stop) => (changed.includes(stop.id) ? { ...stop, travelMode } : stop)) };
+    return {
+      stops: stops.map((stop) =>
+        changed.includes(stop.id) ? { ...stop, travelMode, farMode: undefined } : stop,
+      ),
+    };
   });
 }
 

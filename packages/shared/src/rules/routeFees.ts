@@ -17,6 +17,8 @@ export interface PassVerdict {
   saving: number;
   /** Some of those places are covered by a source's word only, not by an official list. */
   restsOnReports: boolean;
+  /** The route has places that the pass may cover and whose fee is not known. */
+  mayBeWorthMore: boolean;
   isVerified: boolean;
 }
 
@@ -55,6 +57,7 @@ function judgePass(pass: Localized<MuseumPass>, tickets: Ticket[]): PassVerdict 
       fee?.currency === price.currency &&
       (museumPass === 'yes' || (museumPass === 'unknown' && passReported)),
   );
+  const mayBeWorthMore = tickets.some(({ place }) => !place.fee && place.museumPass !== 'no');
   const verdicts = countable.map(({ dayIndex: firstDayIndex }): PassVerdict => {
     const inTime = countable.filter(
       ({ dayIndex }) => dayIndex >= firstDayIndex && dayIndex < firstDayIndex + validityDays,
@@ -72,6 +75,7 @@ function judgePass(pass: Localized<MuseumPass>, tickets: Ticket[]): PassVerdict 
       firstDayIndex,
       saving: covered - price.amount,
       restsOnReports,
+      mayBeWorthMore,
       isVerified,
     };
   });

@@ -42,11 +42,15 @@ export const phoneSchema = z.string().check(
 
 export const ownPointSchema = z.object({ lat: latitudeSchema, lon: longitudeSchema });
 
+/** Replaces a walk that a ready-made plan suggested, where it would be long. Choosing a mode clears it. */
+const farMode = z.optional(travelModeSchema);
+
 const stopFields = {
   id: z.uuid(),
   visitMinutes: visitMinutesSchema,
   /** How to go on from here. */
   travelMode: travelModeSchema,
+  farMode,
   done: z.boolean(),
 };
 
@@ -88,6 +92,7 @@ const routeDaySchema = z.object({
   startTime: clockTimeSchema,
   /** How to get from the stay to the first stop. */
   startMode: travelModeSchema,
+  farMode,
   stops: z.array(stopSchema).check(z.maxLength(MAX_STOPS_A_DAY)),
 });
 export type RouteDay = z.infer<typeof routeDaySchema>;

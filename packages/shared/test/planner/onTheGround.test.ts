@@ -81,6 +81,13 @@ describe('routeFees', () => {
     expect(feesFor([castle, valley]).passVerdict).toBeNull();
   });
 
+  it('leaves room for the fees that are not known', () => {
+    expect([[museum], [museum, church]].map((day) => feesFor(day).passVerdict?.mayBeWorthMore)).toEqual([
+      false,
+      true,
+    ]);
+  });
+
   it('marks a verdict that rests on a report as unverified', () => {
     expect(feesFor([museum, gorge]).passVerdict).toMatchObject({
       saving: 5,

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { proposeOrder } from '../../src/rules/dayOrder';
+import { scheduleDay } from '../../src/rules/daySchedule';
 import { addStop, fitStop, swapDays } from '../../src/rules/fitStop';
 import { routeFromPlan } from '../../src/rules/newRoute';
 import { dateOfDay, routeTiming } from '../../src/rules/routeDates';
@@ -18,6 +19,7 @@ import {
 import { routeSchema, type Route } from '../../src/schemas/route';
 import {
   anyStop,
+  at,
   booking,
   hotel,
   namesByDay,
@@ -34,6 +36,16 @@ import {
 const ridge = place('ridge', { kind: 'sunset' });
 const staying = planning([ridge], hotel);
 const idsOf = (route: Route) => allStops(route).map(({ id }) => id);
+const twoDays = {
+  id: 'two',
+  names: 'Two days',
+  aliases: [],
+  tagline: '',
+  description: '',
+  picture,
+  days: 2,
+  tips: [],
+};
 const fullDay = () => Array.from({ length: 40 }, () => pin('A', 38.64));
 
 it('copies a ready plan, so that two copies share nothing', () => {
@@ -43,17 +55,7 @@ it('copies a ready plan, so that two copies share nothing', () => {
     visitMinutes: 45,
     travelMode: 'drive' as const,
   }));
-  const plan = {
-    id: 'two',
-    names: 'Two days',
-    aliases: [],
-    tagline: '',
-    description: '',
-    picture,
-    days: 2,
-    stops,
-    tips: [],
-  };
+  const plan = { ...twoDays, stops };
   const [first, second] = [
     routeFromPlan(plan, staying.guide, stamps),
     routeFromPlan(plan, staying.guide, stamps),
@@ -63,6 +65,25 @@ it('copies a ready plan, so that two copies share nothing', () => {
     days: [{ stops: [{ visitMinutes: 45 }] }, { stops: [{}] }],
   });
   expect(new Set([...idsOf(first), ...idsOf(second)]).size).toBe(4);
+});
+
+it('drives where a new order makes a plan’s stroll long, unless the visitor chooses to walk', () => {
+  const places = [place('town'), place('castle', at(38.641)), place('gorge', at(38.8))];
+  const stops = places.map(({ id }) => ({
+    placeId: id,
+    day: 1,
+    visitMinutes: 45,
+    travelMode: id === 'town' ? ('walk' as const) : ('drive' as const),
+  }));
+  const route = routeFromPlan({ ...twoDays, days: 1, stops }, planning(places).guide, stamps);
+  const [town = '', castle = '', gorge = ''] = idsOf(route);
+  const reordered = reorderDay(route, 0, [town, gorge, castle]);
+  const firstMode = (each: Route) => scheduleDay(each, 0, planning(places)).visits[1]?.legIn?.mode;
+  expect([route, reordered, setLegMode(reordered, 0, town, 'walk')].map(firstMode)).toEqual([
+    'walk',
+    'drive',
+    'walk',
+  ]);
 });
 
 it('counts days on the calendar, whatever the zone', () => {
