@@ -1,6 +1,10 @@
+import { createRequire } from 'node:module';
 import { tablesMentioning } from '../backend/test/book/tablesMentioning';
-import { slotsOf, STORE_KEYS } from '../mobile/src/stores/keys';
+
 import { expect, test } from './support';
+
+// The app's package is CommonJS.
+const { slotsOf, STORE_KEYS } = createRequire(import.meta.url)('../mobile/src/stores/keys.ts');
 
 const installId = '0b9f3c52-6d1e-4a7b-8c2f-5e4d3a2b1c0d';
 
