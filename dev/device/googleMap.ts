@@ -1,3 +1,8 @@
 import type { GoogleMapAdapter } from '@periyol/mobile/src/device/googleMap/types';
+import { controls } from '../controls';
 
-export const adapter: GoogleMapAdapter = {};
+/** A build with no key or, with `playServices` missing, one whose Google view stays blank and never gets ready. */
+export const adapter: GoogleMapAdapter = {
+  hasKey: () => controls.getState().missing.includes('playServices'),
+  View: () => null,
+};

@@ -3,10 +3,11 @@ import { mkdir, mkdtemp, readdir, rename, rm, writeFile } from 'node:fs/promises
 import path from 'node:path';
 import type { Tile } from '@periyol/shared/rules/mercator';
 import { indexTiles, TILE_INDEX_FILE, TILE_THEMES } from '@periyol/shared/rules/tileIndex';
-import { collectLayers, type MapSources } from './collectLayers';
 import { loadMapnik } from './mapnik';
 import { MapSourceError } from './MapSourceError';
+import { readFeatures, type MapSources } from './readFeatures';
 import { renderTiles } from './renderTiles';
+import { writeRoleFiles } from './writeRoleFiles';
 
 export interface TileJob extends MapSources {
   tiles: readonly Tile[];
@@ -25,13 +26,14 @@ export async function buildTiles({ tiles, folder, onProgress, ...sources }: Tile
   const mapnik = loadMapnik();
   await checkReplaceable(folder);
   const index = indexTiles(tiles);
-  const layers = await collectLayers(sources, index);
+  
 
   await mkdir(folder, { recursive: true });
   const workshop = await mkdtemp(`${path.resolve(folder)}-`);
   try {
-    const fresh = path.join(workshop, 'new');
-    const count = await renderTiles(mapnik, { layers, tiles, folder: fresh, onProgress });
+    const roleFiles = await writeRoleFiles(readFeatures(sources, index), workshop);
+const fresh = path.join(workshop, 'new');
+    const count = await renderTiles(mapnik, { roleFiles, tiles, folder: fresh, onProgress });
     await writeFile(path.join(fresh, TILE_INDEX_FILE), JSON.stringify(index));
     await rename(folder, path.join(workshop, 'old'));
     await rename(fresh, folder);

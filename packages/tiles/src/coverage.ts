@@ -10,7 +10,7 @@ import {
 import { TILE_ZOOMS, withoutRepeats } from '@periyol/shared/rules/tileIndex';
 
 /** How far the closest tiles reach around a place or a trail. Each wider level reaches that much further. */
-const REACH_METRES = 800;
+const REACH_METRES = 600;
 
 function wholeRegion(zoom: number): Tile[] {
   const from = toWorld({ lat: GUIDE_AREA.north, lon: GUIDE_AREA.west });

@@ -18,3 +18,7 @@ export interface MapFeature extends Role {
   name: string;
   geometry: Geometry;
 }
+
+export function roleName({ layer, kind }: Role): string {
+  return `${layer}-${kind}`;
+}

@@ -10,7 +10,7 @@ export interface MapnikImage {
     y: number,
     width: number,
     height: number,
-  ): { encode(format: string, done: Done<Buffer>): void };
+  ): { encode(format: string, options: { palette: object }, done: Done<Buffer>): void };
 }
 
 interface MapnikLayer {
@@ -30,8 +30,9 @@ interface MapnikMap {
 export interface Mapnik {
   Map: new (width: number, height: number) => MapnikMap;
   Image: new (width: number, height: number) => MapnikImage;
+  Palette: new (colours: Buffer, kind: 'rgb') => object;
   Layer: new (name: string, srs: string) => MapnikLayer;
-  Datasource: new (options: { type: 'geojson'; inline: string }) => object;
+  Datasource: new (options: { type: 'geojson'; file: string }) => object;
   settings: { paths: { input_plugins: string } };
   register_datasource(file: string): void;
   register_fonts(folder: string): void;

@@ -1,13 +1,14 @@
 import { GUIDE_AREA, type Point } from '@periyol/shared/rules/geo';
 import type { MapFeature, Position } from './features';
 import { MapSourceError } from './MapSourceError';
+import { MAX_NODES, NodeTable } from './NodeTable';
 import { readOsmBlocks, type OsmElement } from './osmElements';
 import { areaRole, lineRole, pointRole, signpostName, type Tags } from './osmRoles';
 import { encloses, isRing, joinRings } from './rings';
 
 /** Kept beyond the guide's area, so that roads run off the map instead of stopping short of its edge. */
 const MARGIN_DEGREES = 0.05;
-const MAX_NODES = 4_000_000;
+
 
 function isNearArea({ lat, lon }: Point): boolean {
   const { south, north, west, east } = GUIDE_AREA;
@@ -16,13 +17,10 @@ function isNearArea({ lat, lon }: Point): boolean {
 
 /** Turns elements into features, remembering only what lies in the area. */
 class Clipper {
-  private readonly nodeSlots = new Map<number, number>();
-  private readonly degrees: number[] = [];
+  readonly nodes = new NodeTable();
   private readonly outlines = new Map<number, number[]>();
 
-  get nodeCount(): number {
-    return this.nodeSlots.size;
-  }
+  
 
   take(element: OsmElement): MapFeature[] {
     const tags = element.tags ?? {};
@@ -41,14 +39,14 @@ class Clipper {
 
   private takeNode({ id, lat, lon }: Point & { id: number }, tags: Tags): MapFeature[] {
     if (!isNearArea({ lat, lon })) return [];
-    this.nodeSlots.set(id, this.degrees.push(lon, lat) - 2);
+    this.nodes.add(id, [lon, lat]);
     const role = pointRole(tags);
     const name = signpostName(tags);
     return role && name ? [{ ...role, name, geometry: { type: 'Point', coordinates: [lon, lat] } }] : [];
   }
 
   private takeWay(id: number, nodeIds: number[], tags: Tags): MapFeature[] {
-    if (!nodeIds.some((nodeId) => this.nodeSlots.has(nodeId))) return [];
+    if (!nodeIds.some((nodeId) => this.nodes.find(nodeId))) return [];
     if (!tags.building) this.outlines.set(id, nodeIds);
     const role = lineRole(tags);
     if (!role) return isRing(nodeIds) ? this.areas([nodeIds], [], tags) : [];
@@ -78,9 +76,9 @@ class Clipper {
   private runsInArea(nodeIds: number[]): Position[][] {
     const runs: Position[][] = [[]];
     for (const id of nodeIds) {
-      const slot = this.nodeSlots.get(id);
-      if (slot === undefined) runs.push([]);
-      else runs.at(-1)?.push(this.degrees.slice(slot, slot + 2) as Position);
+      const position = this.nodes.find(id);
+ if (position) runs.at(-1)?.push(position);
+ else runs.push([]);
     }
     return runs;
   }
@@ -95,7 +93,7 @@ export async function* readExtract(file: string): AsyncGenerator<MapFeature> {
       throw new MapSourceError(file, 'has nodes after its ways. Put it in order with "osmium sort".');
     pastNodes ||= block.some(({ type }) => type === 'way');
     const features = block.flatMap((element) => clipper.take(element));
-    if (clipper.nodeCount > MAX_NODES)
+    if (clipper.nodes.count > MAX_NODES)
       throw new MapSourceError(file, `has more than ${MAX_NODES.toLocaleString('en')} nodes in Cappadocia.`);
     found ||= features.length > 0;
     yield* features;

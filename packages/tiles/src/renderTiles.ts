@@ -9,9 +9,8 @@ import {
   withoutRepeats,
   type TileTheme,
 } from '@periyol/shared/rules/tileIndex';
-import type { Layers } from './collectLayers';
-import type { LayerName } from './features';
 import type { Mapnik, MapnikImage } from './mapnik';
+import { inksOf } from './style/inks';
 import { styleSheet } from './style/styleSheet';
 
 const PIXELS_PER_POINT = 2;
@@ -20,7 +19,7 @@ const TILE_PIXELS = TILE_POINTS * PIXELS_PER_POINT;
 const SHEET_TILES = 8;
 const SHEET_PIXELS = SHEET_TILES * TILE_PIXELS;
 const SHEETS_AT_ONCE = 2;
-const FORMAT = 'png8:c=64:t=0';
+const FORMAT = 'png8';
 
 interface Sheet {
   theme: TileTheme;
@@ -48,15 +47,15 @@ function extentInMetres({ z, x, y }: Tile): number[] {
 
 async function draw(
   mapnik: Mapnik,
-  sources: Map<LayerName, object>,
+  sources: Map<string, object>,
   { theme, corner }: Sheet,
   image: MapnikImage,
 ): Promise<void> {
   const { xml, styles } = styleSheet(theme, corner.z);
   const map = new mapnik.Map(SHEET_PIXELS, SHEET_PIXELS);
   map.fromStringSync(xml, { strict: true });
-  for (const { name, layer } of styles) {
-    const datasource = sources.get(layer);
+  for (const { name, role } of styles) {
+    const datasource = sources.get(role);
     if (datasource)
       map.add_layer(Object.assign(new mapnik.Layer(name, 'epsg:4326'), { datasource, styles: [name] }));
   }
@@ -65,7 +64,7 @@ async function draw(
   await promisify(map.render.bind(map))(image, { scale: PIXELS_PER_POINT, buffer_size: TILE_PIXELS });
 }
 
-async function cutOut(image: MapnikImage, tile: Tile, file: string): Promise<void> {
+async function cutOut(image: MapnikImage, palette: object, tile: Tile, file: string): Promise<void> {
   const view = image.view(
     (tile.x % SHEET_TILES) * TILE_PIXELS,
     (tile.y % SHEET_TILES) * TILE_PIXELS,
@@ -73,11 +72,11 @@ async function cutOut(image: MapnikImage, tile: Tile, file: string): Promise<voi
     TILE_PIXELS,
   );
   await mkdir(path.dirname(file), { recursive: true });
-  await writeFile(file, await promisify(view.encode.bind(view))(FORMAT));
+  await writeFile(file, await promisify(view.encode.bind(view))(FORMAT, { palette }));
 }
 
 interface RenderJob {
-  layers: Layers;
+  roleFiles: Map<string, string>;
   tiles: readonly Tile[];
   folder: string;
   onProgress?: (done: number, total: number) => void;
@@ -86,10 +85,10 @@ interface RenderJob {
 /** Writes each tile in both themes, and returns how many files that made. */
 export async function renderTiles(
   mapnik: Mapnik,
-  { layers, tiles, folder, onProgress }: RenderJob,
+  { roleFiles, tiles, folder, onProgress }: RenderJob,
 ): Promise<number> {
   const sources = new Map(
-    [...layers].map(([layer, inline]) => [layer, new mapnik.Datasource({ type: 'geojson', inline })]),
+    [...roleFiles].map(([role, file]) => [role, new mapnik.Datasource({ type: 'geojson', file })]),
   );
   const waiting = groupIntoSheets(tiles);
   let done = 0;
@@ -99,9 +98,11 @@ export async function renderTiles(
     const image = new mapnik.Image(SHEET_PIXELS, SHEET_PIXELS);
     for (let sheet = waiting.shift(); sheet; sheet = waiting.shift()) {
       const { theme } = sheet;
+      const inks = inksOf(theme);
       await draw(mapnik, sources, sheet, image);
+      // A palette caches its look-ups without a lock, so tiles encoded side by side cannot share one.
       await Promise.all(
-        sheet.tiles.map((tile) => cutOut(image, tile, path.join(folder, tilePath(theme, tile)))),
+        sheet.tiles.map((tile) => cutOut(image, new mapnik.Palette(inks, 'rgb'), tile, path.join(folder, tilePath(theme, tile)))),
       );
       done += sheet.tiles.length;
       onProgress?.(done, tiles.length * TILE_THEMES.length);

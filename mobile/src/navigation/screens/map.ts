@@ -1,10 +1,13 @@
 import type { Point } from '@periyol/shared/rules/geo';
+import { lazyPart } from '../../loading/lazyPart';
 
 export type MapFocus =
-  | { kind: 'place' | 'region' | 'trail'; id: string }
+  | { kind: 'place' | 'region' | 'terminal' | 'trail'; id: string }
   | { kind: 'position' }
-  | { kind: 'stops'; title: string; stops: (Point & { name: string })[] };
+  | { kind: 'stops'; title: string; stops: (Point & { name: string; number?: number })[] };
 
 export type MapParams = { FullMap: MapFocus };
 
-export const mapScreens = {};
+export const mapScreens = {
+  FullMap: lazyPart(async () => (await import('../../screens/Map/MapScreen')).FullMapScreen),
+};

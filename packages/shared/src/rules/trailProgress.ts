@@ -1,6 +1,6 @@
 import type { Range } from '../schemas/basics';
 import type { TrailLine } from '../schemas/trail';
-import type { Point } from './geo';
+import type { Fix } from './positionFix';
 import { closestMatch, lineLengthKm, matchStretches, type LineMatch } from './trailLine';
 
 /** Leaving takes more than returning, so that a walker near the limit is not warned again and again. */
@@ -45,19 +45,19 @@ function walkOn(progress: TrailProgress, alongMetres: number): TrailProgress {
 /** A walker's progress after one more fix. */
 export function followLine(
   previous: TrailProgress | null,
-  fix: Point & { accuracyMetres: number | null },
+  fix: Omit<Fix, 'at'>,
   { segments, accuracy }: TrailLine,
 ): TrailProgress {
   const matches = matchStretches(fix, segments);
   const closest = closestMatch(matches);
   const { awayMetres, alongMetres } = closest;
-  const doubtMetres = fix.accuracyMetres ?? WEAK_FIX_METRES;
+  const doubtMetres = fix.accuracyM ?? WEAK_FIX_METRES;
   const clearlyAway = awayMetres - doubtMetres > LEAVE_METRES;
   const unsure = !clearlyAway && doubtMetres > WEAK_FIX_METRES;
 
   if (!previous || previous.standing === 'approaching') {
     const atFarEnd =
-      alongMetres > lineLengthKm(segments) * 1000 * 0.9 && (matches[0]?.awayMetres ?? 0) > LEAVE_METRES;
+      alongMetres > lineLengthKm(segments) * 1000 * 0.9;
     const standing = clearlyAway || unsure ? 'approaching' : 'on';
     return { ...closest, standing, unsure, towards: atFarEnd ? 'start' : 'end', furthestMetres: alongMetres };
   }

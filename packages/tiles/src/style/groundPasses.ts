@@ -12,7 +12,7 @@ const WIDTHS = {
   path: [0, 0, 0, 0, 0.6, 0.8, 1, 1.2, 1.5],
   track: [0, 0, 0, 0, 0, 0.6, 0.9, 1.3, 1.8],
   lane: [0, 0, 0, 0, 0, 0, 0.8, 1.6, 2.8],
-  street: [0, 0, 0, 0.35, 0.55, 1.1, 2, 3.6, 6],
+  street: [0, 0, 0, 0.25, 0.45, 0.75, 1.8, 3.6, 6],
   country: [0, 0.4, 0.7, 1.1, 1.6, 2.3, 3.4, 5.2, 8],
   main: [0.6, 0.9, 1.3, 1.8, 2.3, 3, 4.2, 6.2, 9],
   trunk: [1.2, 1.5, 1.9, 2.4, 3, 3.6, 4.8, 6.8, 10],
@@ -56,7 +56,7 @@ export function groundPasses(palette: Palette, zoom: number): Pass[] {
       edge: palette[`${tone}Edge`],
     };
   });
-  const edges = zoom < 14 ? 0.9 : 1.4;
+  const edges = zoom < 14 ? 1.2 : 1.6;
   const dashed = (kind: 'track' | 'path', dash: number): Pass[] =>
     stroke('roads', kind, palette.path, widthOf(kind), {
       'stroke-dasharray': `${dash * widthOf(kind)},${2 * widthOf(kind)}`,

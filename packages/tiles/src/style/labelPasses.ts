@@ -1,3 +1,4 @@
+import { EXACT_PINS_ZOOM, townNameDrop } from '@periyol/shared/rules/mapLettering';
 import type { LayerName } from '../features';
 import type { Palette } from './palettes';
 import type { Attributes, Pass } from './pass';
@@ -47,16 +48,16 @@ export function labelPasses(palette: Palette, zoom: number): Pass[] {
     };
     return zoom >= from ? [{ layer, kind, symbolizer: 'Text', attributes }] : [];
   };
-  const growth = Math.min(zoom - 8, 6) * 0.6;
+  const underPoint = { ...AT_POINT, dy: townNameDrop(zoom), 'vertical-alignment': 'middle' };
+const growth = Math.min(zoom - 8, 6) * 0.6;
   const town = (kind: string, from: number, size: number): Pass[] =>
     text(
       'labels',
       kind,
-      { from, face: 'Noto Sans Bold', size: size + growth, colour: palette.town },
-      AT_POINT,
+      { from, face: 'Noto Sans Bold', size: size + growth, colour: palette.town }, underPoint,
     );
   const village = (kind: string, from: number, face: Lettering['face']): Pass[] =>
-    text('labels', kind, { from, face, size: 9.5 + growth, colour: palette.village }, AT_POINT);
+    text('labels', kind, { from, face, size: 9.5 + growth, colour: palette.village }, underPoint);
   const street = (kind: string, from: number): Pass[] =>
     text(
       'roads',
@@ -70,21 +71,24 @@ export function labelPasses(palette: Palette, zoom: number): Pass[] {
     size: 12,
     colour,
   });
-  const summit: Pass = {
+  const spot = (kind: string): Pass => ({
     layer: 'labels',
-    kind: 'peak',
+    kind,
     symbolizer: 'Markers',
-    attributes: { fill: palette.path, width: 4, height: 4, 'stroke-width': 0, 'ignore-placement': 'true' },
-  };
-
-  return [
+    attributes: { fill: palette.village, stroke: palette.ground, 'stroke-width': 1.2, width: 6, height: 6, 'ignore-placement': 'true' },
+  });
+  const settlements = [
     ...town('guide-city', 8, 13),
     ...town('guide-town', 9, 11),
     ...town('city', 8, 13),
     ...village('guide-village', 10, 'Noto Sans SemiBold'),
     ...village('town', 10, 'Noto Sans SemiBold'),
     ...village('village', 12, 'Noto Sans Regular'),
-    ...(zoom >= 13 ? [summit] : []),
+  ];
+
+  return [
+    ...settlements,
+    ...(zoom >= EXACT_PINS_ZOOM ? [spot('peak')] : settlements.map(({ kind }) => spot(kind))),
     ...text('labels', 'peak', nature(13, palette.village), { ...AT_POINT, dy: 6 }),
     ...text('waterways', 'river', nature(11, palette.waterName), ALONG_LINE),
     ...text('water', 'water', nature(13, palette.waterName), { ...AT_POINT, placement: 'interior' }),

@@ -1,14 +1,14 @@
 import xmlbuilder from 'xmlbuilder';
 import type { TileTheme } from '@periyol/shared/rules/tileIndex';
-import type { LayerName } from '../features';
+import { roleName } from '../features';
 import { groundPasses } from './groundPasses';
 import { labelPasses } from './labelPasses';
 import { PALETTES } from './palettes';
 
 interface StyleSheet {
   xml: string;
-  /** The sheet's styles in drawing order, each with the layer that it draws. */
-  styles: { name: string; layer: LayerName }[];
+  /** The sheet's styles in drawing order, each with the role that it draws. */
+  styles: { name: string; role: string }[];
 }
 
 /** The Mapnik styles of one theme at one zoom. */
@@ -17,11 +17,10 @@ export function styleSheet(theme: TileTheme, zoom: number): StyleSheet {
   const map = xmlbuilder.create('Map').att({ srs: 'epsg:3857', 'background-color': palette.ground });
   const passes = [...groundPasses(palette, zoom), ...labelPasses(palette, zoom)];
   const styles = passes.map(({ layer, kind, symbolizer, attributes }, order) => {
-    const name = `${order}-${layer}-${kind}`;
+    const name = `pass-${order}`;
     const rule = map.ele('Style', { name }).ele('Rule');
-    rule.ele('Filter', `[kind] = '${kind}'`);
     rule.ele(`${symbolizer}Symbolizer`, attributes, symbolizer === 'Text' ? '[name]' : undefined);
-    return { name, layer };
+    return { name, role: roleName({ layer, kind }) };
   });
   return { xml: map.end(), styles };
 }

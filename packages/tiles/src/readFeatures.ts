@@ -3,7 +3,7 @@ import { distanceKm } from '@periyol/shared/rules/geo';
 import { tilesInView } from '@periyol/shared/rules/mercator';
 import { storedAncestor, type TileIndex } from '@periyol/shared/rules/tileIndex';
 import type { Region } from '@periyol/shared/schemas/place';
-import type { LayerName, MapFeature } from './features';
+import type { MapFeature } from './features';
 import { readExtract } from './readExtract';
 import { readPaths } from './readPaths';
 import { BUILDINGS_FROM_ZOOM } from './style/groundPasses';
@@ -17,9 +17,6 @@ export interface MapSources {
   pathFiles: readonly string[];
   towns: readonly Town[];
 }
-
-/** One GeoJSON text for each layer that has features. */
-export type Layers = Map<LayerName, string>;
 
 const SAME_TOWN_KM = 4;
 
@@ -40,35 +37,14 @@ function isUnseenBuilding({ layer, geometry }: MapFeature, index: TileIndex): bo
   return tilesInView(camera, { width: 64, height: 64 }).every((tile) => storedAncestor(index, tile) !== tile);
 }
 
-export async function collectLayers(
-  { extract, pathFiles, towns }: MapSources,
-  index: TileIndex,
-): Promise<Layers> {
-  // Kept as text, which takes a quarter of the memory of nested arrays.
-  const texts = new Map<LayerName, string[]>();
-  const add = ({ layer, geometry, ...properties }: MapFeature): void => {
-    if (!texts.has(layer)) texts.set(layer, []);
-    texts.get(layer)?.push(JSON.stringify({ type: 'Feature', properties, geometry }));
-  };
-
+/** Everything that the tiles of this index will show. */
+export async function* readFeatures({ extract, pathFiles, towns }: MapSources, index: TileIndex): AsyncGenerator<MapFeature> {
   for (const { nameLocal, category, lat, lon } of towns) {
-    add({
-      layer: 'labels',
-      kind: `guide-${category}`,
-      name: nameLocal,
-      geometry: { type: 'Point', coordinates: [lon, lat] },
-    });
+    yield { layer: 'labels', kind: `guide-${category}`, name: nameLocal, geometry: { type: 'Point', coordinates: [lon, lat] } };
   }
-  for (const file of pathFiles) (await readPaths(file)).forEach(add);
-  if (extract !== undefined) {
-    for await (const feature of readExtract(extract)) {
-      if (!repeatsTown(feature, towns) && !isUnseenBuilding(feature, index)) add(feature);
-    }
+  for (const file of pathFiles) yield* await readPaths(file);
+  if (extract === undefined) return;
+  for await (const feature of readExtract(extract)) {
+    if (!repeatsTown(feature, towns) && !isUnseenBuilding(feature, index)) yield feature;
   }
-  return new Map(
-    [...texts].map(([layer, features]) => [
-      layer,
-      `{"type":"FeatureCollection","features":[${features.join()}]}`,
-    ]),
-  );
 }

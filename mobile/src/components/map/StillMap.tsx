@@ -1,0 +1,53 @@
+import { createContext, use, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { GOREME, type Point } from '@periyol/shared/rules/geo';
+import { toWorld, type Size } from '@periyol/shared/rules/mercator';
+import { isStaleFix, type Fix } from '@periyol/shared/rules/positionFix';
+import { pointsOf } from '@periyol/shared/rules/trailLine';
+import type { Segment } from '@periyol/shared/schemas/trail';
+import { usePackTiles } from '../../pack/usePackTiles';
+import { useServices } from '../../services/context';
+import { arrangePins } from './arrangePins';
+import { frame } from './framing';
+import { placement, placing, type PlacedProps } from './placement';
+import { legsBetween, lineEndPins, type MapLine, type MapPin } from './scene';
+import { SceneParts } from './SceneParts';
+
+export interface Subject {
+  pins?: (Point & { number?: number })[];
+  /** Joins the pins with a dashed line. */
+  joinPins?: boolean;
+  trail?: Segment[];
+  fix?: Fix;
+}
+
+const CREDIT_HEIGHT = 14;
+
+const ViewContext = createContext({ x: 0, y: 0, zoom: 0 });
+
+function Still({ children, ...spot }: PlacedProps): ReactNode {
+  return <View style={[placing.part, placement(spot, use(ViewContext))]}>{children}</View>;
+}
+
+export function StillMap({ pins = [], joinPins, trail = [], fix, size }: Subject & { size: Size }): ReactNode {
+  const { clock } = useServices();
+  const points = [...pins, ...pointsOf(trail), ...(fix ? [fix] : [])];
+  // With no roads to go by, a wider view takes in the nearest towns.
+  const zoom = usePackTiles() ? 15 : 13;
+  const camera = frame({ points: points.length > 0 ? points : [GOREME], zoom }, size, { y: 0, height: size.height - CREDIT_HEIGHT });
+  const marks = pins.map(({ lat, lon, number }, index): MapPin => ({ id: String(index), label: '', look: 'place', figure: number?.toString(), lat, lon }));
+  const lines: MapLine[] = [{ id: 'trail', look: 'chosenTrail', segments: trail }, ...legsBetween(joinPins ? pins : [])];
+  return (
+    <ViewContext value={{ ...toWorld(camera), zoom: camera.zoom }}>
+      <SceneParts
+        camera={camera}
+        size={size}
+        // These pins take no taps, so they may stand closer together.
+        pins={arrangePins([...marks, ...lineEndPins(trail)], [], camera.zoom + 0.5)}
+        lines={lines}
+        dot={fix ? { fix, isStale: isStaleFix(fix, clock.now()) } : null}
+        Placed={Still}
+      />
+    </ViewContext>
+  );
+}

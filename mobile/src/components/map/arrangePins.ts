@@ -1,0 +1,34 @@
+import { clusterPins, type Cluster } from '@periyol/shared/rules/clusterPins';
+import type { Point } from '@periyol/shared/rules/geo';
+import { clearTownNames, pinsWithRoom } from '@periyol/shared/rules/mapLettering';
+import type { MapPin } from './scene';
+
+const LISTED_STOPS = 3;
+
+/** Stops that share a pin keep their numbers; other pins become a count. */
+function mergedLook(cluster: Cluster<MapPin>): Pick<MapPin, 'look' | 'figure'> {
+  const figures = cluster.flatMap(({ figure }) => figure ?? []);
+  if (figures.length < cluster.length) return { look: 'cluster', figure: String(cluster.length) };
+  return { look: 'place', figure: figures.slice(0, LISTED_STOPS).join(', ') + (figures.length > LISTED_STOPS ? '…' : '') };
+}
+
+/** The pins to draw at a zoom: none on top of another, and named where there is room. */
+export function arrangePins(
+  pins: readonly MapPin[],
+  towns: readonly Point[],
+  zoom: number,
+  describe?: (members: MapPin[]) => Pick<MapPin, 'label' | 'onPress'>,
+): MapPin[] {
+  const sociable = pins.filter(({ alone }) => !alone);
+  // Numbered stops stay on the line that joins them.
+  const shifted = sociable.some(({ figure }) => figure) ? sociable : clearTownNames(sociable, towns, zoom);
+  const grouped = clusterPins(shifted, zoom).map((cluster): MapPin => {
+    const [{ id, label, lat, lon }] = cluster;
+    if (cluster.length === 1) return cluster[0];
+    const members = sociable.filter((pin) => cluster.some((member) => member.id === pin.id));
+    return { id, label, lat, lon, ...mergedLook(cluster), ...describe?.(members) };
+  });
+  const onTop = pins.filter(({ alone }) => alone);
+  const named = pinsWithRoom([...onTop, ...grouped], towns, zoom);
+  return [...grouped, ...onTop].map((pin) => (named.includes(pin) ? pin : { ...pin, caption: undefined }));
+}
