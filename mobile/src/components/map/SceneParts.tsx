@@ -2,14 +2,22 @@ import { Image } from 'expo-image';
 import { memo, useMemo, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { townNameDrop, townsWithRoom } from '@periyol/shared/rules/mapLettering';
-import { metresPerPoint, TILE_POINTS, tilesInView, toScreen, toWorld, type Camera, type Size } from '@periyol/shared/rules/mercator';
+import {
+  metresPerPoint,
+  TILE_POINTS,
+  tilesInView,
+  toScreen,
+  toWorld,
+  type Camera,
+  type Size,
+} from '@periyol/shared/rules/mercator';
 import type { Point } from '@periyol/shared/rules/geo';
 import type { Fix } from '@periyol/shared/rules/positionFix';
 import { storedCover, tileName, tilePath } from '@periyol/shared/rules/tileIndex';
 import type { Segment } from '@periyol/shared/schemas/trail';
 import valleyPaths from '../../generated/valleyPaths.json';
 import { useGuide } from '../../guide/useGuide';
-import { usePackTiles } from '../../pack/usePackTiles';
+import { usePackTiles } from './usePackTiles';
 import { useTheme } from '../../theme/useTheme';
 import { Lettering } from './Lettering';
 import { touchesTile } from './lineShapes';
@@ -37,7 +45,13 @@ interface Props extends Scene {
 const TilePicture = memo(function TilePicture({ uri }: { uri: string }): ReactNode {
   return (
     <View testID="map-tile" aria-hidden style={styles.tile}>
-      <Image source={uri} accessibilityLabel="" cachePolicy="memory" loading="eager" style={StyleSheet.absoluteFill} />
+      <Image
+        source={uri}
+        accessibilityLabel=""
+        cachePolicy="memory"
+        loading="eager"
+        style={StyleSheet.absoluteFill}
+      />
     </View>
   );
 });
@@ -82,7 +96,13 @@ export function SceneParts({ camera, size, pins, lines, dot, Placed, press }: Pr
           .filter(isInView)
           .map((town) => (
             <Placed key={town.id} {...toWorld(town)}>
-              <View style={[styles.inert, { paddingTop: 2 * townNameDrop(level) }]}><Lettering variant="label" color={town.category === 'village' ? 'secondary' : 'text'} text={town.nameLocal} /></View>
+              <View style={[styles.inert, { paddingTop: 2 * townNameDrop(level) }]}>
+                <Lettering
+                  variant="label"
+                  color={town.category === 'village' ? 'secondary' : 'text'}
+                  text={town.nameLocal}
+                />
+              </View>
             </Placed>
           ))}
       {dot && isInView(dot.fix) && (
@@ -106,4 +126,6 @@ export function SceneParts({ camera, size, pins, lines, dot, Placed, press }: Pr
 
 // Tiles overlap by a hair, or the ground would show between them at fractional zooms.
 const styles = StyleSheet.create({
- inert: { pointerEvents: 'none' }, tile: { width: TILE_POINTS + 0.5, height: TILE_POINTS + 0.5, pointerEvents: 'none' } });
+  inert: { pointerEvents: 'none' },
+  tile: { width: TILE_POINTS + 0.5, height: TILE_POINTS + 0.5, pointerEvents: 'none' },
+});

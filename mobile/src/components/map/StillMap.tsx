@@ -5,7 +5,7 @@ import { toWorld, type Size } from '@periyol/shared/rules/mercator';
 import { isStaleFix, type Fix } from '@periyol/shared/rules/positionFix';
 import { pointsOf } from '@periyol/shared/rules/trailLine';
 import type { Segment } from '@periyol/shared/schemas/trail';
-import { usePackTiles } from '../../pack/usePackTiles';
+import { usePackTiles } from './usePackTiles';
 import { useServices } from '../../services/context';
 import { arrangePins } from './arrangePins';
 import { frame } from './framing';
@@ -29,14 +29,33 @@ function Still({ children, ...spot }: PlacedProps): ReactNode {
   return <View style={[placing.part, placement(spot, use(ViewContext))]}>{children}</View>;
 }
 
-export function StillMap({ pins = [], joinPins, trail = [], fix, size }: Subject & { size: Size }): ReactNode {
+export function StillMap({
+  pins = [],
+  joinPins,
+  trail = [],
+  fix,
+  size,
+}: Subject & { size: Size }): ReactNode {
   const { clock } = useServices();
   const points = [...pins, ...pointsOf(trail), ...(fix ? [fix] : [])];
   // With no roads to go by, a wider view takes in the nearest towns.
   const zoom = usePackTiles() ? 15 : 13;
-  const camera = frame({ points: points.length > 0 ? points : [GOREME], zoom }, size, { y: 0, height: size.height - CREDIT_HEIGHT });
-  const marks = pins.map(({ lat, lon, number }, index): MapPin => ({ id: String(index), label: '', look: 'place', figure: number?.toString(), lat, lon }));
-  const lines: MapLine[] = [{ id: 'trail', look: 'chosenTrail', segments: trail }, ...legsBetween(joinPins ? pins : [])];
+  const camera = frame({ points: points.length > 0 ? points : [GOREME], zoom }, size, {
+    y: 0,
+    height: size.height - CREDIT_HEIGHT,
+  });
+  const marks = pins.map(({ lat, lon, number }, index): MapPin => ({
+    id: String(index),
+    label: '',
+    look: 'place',
+    figure: number?.toString(),
+    lat,
+    lon,
+  }));
+  const lines: MapLine[] = [
+    { id: 'trail', look: 'chosenTrail', segments: trail },
+    ...legsBetween(joinPins ? pins : []),
+  ];
   return (
     <ViewContext value={{ ...toWorld(camera), zoom: camera.zoom }}>
       <SceneParts

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Notice } from '../../components/Notice';
 import type { Position } from '../../hooks/usePosition';
-import { usePackTiles } from '../../pack/usePackTiles';
+import { usePackTiles } from '../../components/map/usePackTiles';
 import { PositionNotice } from './PositionNotice';
 import { useStyles } from './styles';
 
@@ -19,7 +19,11 @@ export function MapHint({ position }: { position: Position }): ReactNode {
   const action = { label: t('map.getPack'), onPress: (): void => navigation.navigate('Settings') };
   return (
     <View style={styles.hint}>
-      {needsPosition ? <PositionNotice position={position} /> : <Notice tone="accent" icon="download" title={t('map.noPack')} action={action} />}
+      {needsPosition ? (
+        <PositionNotice position={position} />
+      ) : (
+        <Notice tone="accent" icon="download" title={t('map.noPack')} action={action} />
+      )}
     </View>
   );
 }

@@ -49,12 +49,13 @@ export function labelPasses(palette: Palette, zoom: number): Pass[] {
     return zoom >= from ? [{ layer, kind, symbolizer: 'Text', attributes }] : [];
   };
   const underPoint = { ...AT_POINT, dy: townNameDrop(zoom), 'vertical-alignment': 'middle' };
-const growth = Math.min(zoom - 8, 6) * 0.6;
+  const growth = Math.min(zoom - 8, 6) * 0.6;
   const town = (kind: string, from: number, size: number): Pass[] =>
     text(
       'labels',
       kind,
-      { from, face: 'Noto Sans Bold', size: size + growth, colour: palette.town }, underPoint,
+      { from, face: 'Noto Sans Bold', size: size + growth, colour: palette.town },
+      underPoint,
     );
   const village = (kind: string, from: number, face: Lettering['face']): Pass[] =>
     text('labels', kind, { from, face, size: 9.5 + growth, colour: palette.village }, underPoint);
@@ -74,8 +75,9 @@ const growth = Math.min(zoom - 8, 6) * 0.6;
   const spot = (kind: string): Pass => ({
     layer: 'labels',
     kind,
-    symbolizer: 'Markers',
-    attributes: { fill: palette.village, stroke: palette.ground, 'stroke-width': 1.2, width: 6, height: 6, 'ignore-placement': 'true' },
+    symbolizer: 'Dot',
+    // In pixels: this symbolizer ignores the scale factor.
+    attributes: { fill: palette.village, width: 9, height: 9 },
   });
   const settlements = [
     ...town('guide-city', 8, 13),
