@@ -4,6 +4,12 @@ import { Platform } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { renderApp, tap } from './support';
 
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
 test('a ready-made plan is copied, and a dropped stop keeps its new place', async () => {
   const { storage } = renderApp();
   await tap('Plan', 'tab');
@@ -18,7 +24,6 @@ test('a ready-made plan is copied, and a dropped stop keeps its new place', asyn
 });
 
 test("the day chosen in this phone's own picker is saved as a plain date", async () => {
-  const openDialog = jest.spyOn(DateTimePickerAndroid, 'open').mockImplementation(() => {});
   const { storage } = renderApp();
   await tap('Plan', 'tab');
   await tap('New route');
@@ -26,7 +31,9 @@ test("the day chosen in this phone's own picker is saved as a plain date", async
   await tap('First day: Not set');
 
   const picker = await waitFor(() =>
-    Platform.OS === 'ios' ? screen.UNSAFE_getByType(DateTimePicker).props : openDialog.mock.lastCall[0],
+    Platform.OS === 'ios'
+      ? screen.UNSAFE_getByType(DateTimePicker).props
+      : DateTimePickerAndroid.open.mock.lastCall[0],
   );
   act(() => picker.onValueChange({}, new Date(2027, 5, 2, 23, 59)));
   await tap('Save');

@@ -3,6 +3,7 @@ import type { Route } from '@periyol/shared/schemas/route';
 import { useGuide } from '../guide/useGuide';
 import { stayStore } from '../stores/stay';
 import { useStored } from '../stores/useStored';
+import { useRoadMinutes } from './useRoadMinutes';
 
 export function usePlanning(): Planning {
   return { guide: useGuide(), stay: useStored(stayStore) };
@@ -11,5 +12,7 @@ export function usePlanning(): Planning {
 /** Every day of a route with its times: by the estimate at once, and by road once the server has answered. */
 export function useSchedule(route: Route): DaySchedule[] {
   const planning = usePlanning();
-  return scheduleRoute(route, planning);
+  const visits = scheduleRoute(route, planning).flatMap((day) => day.visits);
+  const roadMinutes = useRoadMinutes(visits.flatMap(({ legIn }) => (legIn?.isPublic ? legIn : [])));
+  return scheduleRoute(route, { ...planning, roadMinutes });
 }
