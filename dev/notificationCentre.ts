@@ -4,4 +4,10 @@ import { createStore } from 'zustand/vanilla';
 /** The simulated phone's pending alerts. The panel and the browser tests tap one by raising `taps`. */
 export const notificationCentre = createStore(() => ({ scheduled: [] as ScheduledAlert[], taps: 0 }));
 
-Object.assign(window, { periyolNotifications: notificationCentre });
+declare global {
+  interface Window {
+    periyolNotifications?: typeof notificationCentre;
+  }
+}
+
+window.periyolNotifications = notificationCentre;

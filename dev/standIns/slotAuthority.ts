@@ -15,7 +15,6 @@ export function slotAuthorityStandIn(server: FastifyInstance, { clock }: StandIn
     const board = boardsUpTo(clock.now(), controls.day).at(-1);
     return reply.type('text/html').send(controls.page ?? (board ? renderFlagPage(board) : MAINTENANCE_PAGE));
   });
-  server.get('/control/flag', () => controls);
   server.post<{ Body: Controls }>('/control/flag', ({ body }) => Object.assign(controls, body));
   return controls;
 }

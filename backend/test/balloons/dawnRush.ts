@@ -2,10 +2,9 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { sql } from 'drizzle-orm';
-import { readFlags } from '../../src/services/balloons/readFlags';
 import { deliverNews } from '../../src/services/push/deliver';
 import type { TestBackend } from '../support';
-import { greenDawn } from './days';
+import { greenDawn, readPage } from './days';
 
 export async function addSubscribers({ db }: TestBackend, count: number) {
   await db.execute(sql`
@@ -15,11 +14,9 @@ export async function addSubscribers({ db }: TestBackend, count: number) {
 
 /** A copy in a process of its own is killed when Expo has accepted the middle batch. This copy then finishes. */
 export async function dawnRush(backend: TestBackend, subscribers: number) {
-  const { expoPush, slotAuthority } = backend.standIns;
+  const { expoPush } = backend.standIns;
   await addSubscribers(backend, subscribers);
-  backend.clock.set(greenDawn.at);
-  slotAuthority.controls.page = greenDawn.page;
-  await readFlags(backend.context);
+  await readPage(backend, greenDawn);
 
   const script = fileURLToPath(new URL('deliveringCopy.ts', import.meta.url));
   const env = {

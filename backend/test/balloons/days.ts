@@ -1,5 +1,7 @@
 import type { Flag, FlagColour } from '@periyol/shared/rules/sectors';
 import { MAINTENANCE_PAGE, renderFlagPage } from '../../../dev/standIns/flagPage';
+import { readFlags } from '../../src/services/balloons/readFlags';
+import type { TestBackend } from '../support';
 
 interface Sighting {
   at: Date;
@@ -9,6 +11,12 @@ interface Sighting {
   headline: string;
   /** The title of the push that this sighting causes. */
   push?: string;
+}
+
+export async function readPage(backend: TestBackend, { at, page }: { at: Date; page: string }) {
+  backend.clock.set(at);
+  backend.standIns.slotAuthority.controls.page = page;
+  await readFlags(backend.context);
 }
 
 const GREEN = 'Green flag: take-off permitted';

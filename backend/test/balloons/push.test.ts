@@ -7,8 +7,8 @@ import { deliverNews, undeliveredNews } from '../../src/services/push/deliver';
 import { dropDeadTokens } from '../../src/services/push/subscriptions';
 import { startTestBackend } from '../support';
 import { addSubscribers, dawnRush } from './dawnRush';
-import { greenDawn, revocation } from './days';
-import { readPage, register, sharedBackend } from './support';
+import { greenDawn, readPage, revocation } from './days';
+import { register, sharedBackend } from './support';
 
 const backend = await sharedBackend();
 const { context, standIns } = backend;

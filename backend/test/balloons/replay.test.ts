@@ -5,8 +5,8 @@ import { expect, test } from 'vitest';
 import { MAINTENANCE_PAGE } from '../../../dev/standIns/flagPage';
 import { isFlagReadDue } from '../../src/services/balloons/readFlags';
 import { deliverNews } from '../../src/services/push/deliver';
-import { greenDawn, KINDS_OF_DAY } from './days';
-import { readPage, register, sharedBackend } from './support';
+import { greenDawn, KINDS_OF_DAY, readPage } from './days';
+import { register, sharedBackend } from './support';
 
 const backend = await sharedBackend();
 const status = async (query = '') =>

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import { afterAll, beforeEach } from 'vitest';
 import { forgetCachedReplies } from '../../src/core/cachedReply';
-import { readFlags } from '../../src/services/balloons/readFlags';
 import { startTestBackend, type TestBackend } from '../support';
 
 /** One backend for a test file, emptied before each test. */
@@ -20,12 +19,6 @@ export async function sharedBackend() {
     backend.standIns.openMeteo.controls.overrides = {};
   });
   return backend;
-}
-
-export async function readPage(backend: TestBackend, { at, page }: { at: Date; page: string }) {
-  backend.clock.set(at);
-  backend.standIns.slotAuthority.controls.page = page;
-  await readFlags(backend.context);
 }
 
 export function register(backend: TestBackend, name: string, lang = 'en', installId: string = randomUUID()) {

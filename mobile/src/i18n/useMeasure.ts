@@ -9,6 +9,9 @@ export function useMeasure(): (value: number | null, unit: 'kmh' | 'mm' | 'perce
     if (value === null) return t('common.notKnown');
     // Adding zero turns the -0 that -0.4 rounds to into 0.
     if (unit === 'celsius') return `${format.number(Math.round(value) + 0)}°C`;
-    return t(`weather.${unit}`, { value: format.number(value, unit === 'percent' ? 0 : 1) });
+    return t(`weather.${unit}`, { value: format.number(value, unit === 'percent' ? 0 : 1) }).replaceAll(
+      ' ',
+      '\u00a0',
+    );
   };
 }

@@ -2,7 +2,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { istanbulTime } from '@periyol/shared/rules/istanbulTime';
 import { LANGUAGES, type Language } from '@periyol/shared/rules/languages';
 import { SECTORS } from '@periyol/shared/rules/sectors';
-import english from '../../i18n/en.json';
+import english from '../../i18n/en.json' with { type: 'json' };
 import type { Announcement } from '../../models/push';
 
 function readTexts(language: Language): typeof english {

@@ -1,5 +1,5 @@
-import { comingMorning } from '@periyol/shared/rules/balloonFlag';
 import { OFFICIAL_FLAG_PAGE } from '@periyol/shared/rules/sectors';
+import type { Picture } from '@periyol/shared/schemas/basics';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OnlineNotice } from '../../api/OnlineNotice';
@@ -24,6 +24,8 @@ import { SectorFlags } from './SectorFlags';
 import { TodaysPostings } from './TodaysPostings';
 import { Viewpoints } from './Viewpoints';
 
+const EMPTY_SKY: Picture = { kind: 'illustration', id: 'dawn-empty-sky' };
+
 export function BalloonsScreen(): ReactNode {
   const { t } = useTranslation();
   const links = useLinks();
@@ -31,6 +33,7 @@ export function BalloonsScreen(): ReactNode {
   const status = useFlagStatus();
   const outlooks = useOutlooks();
   const refresh = (): Promise<unknown> => Promise.all([status.query.refresh(), outlooks.query.refresh()]);
+  const { posting } = status.headline;
   const date = useFormat().date(status.today, 'long');
 
   return (
@@ -39,9 +42,9 @@ export function BalloonsScreen(): ReactNode {
       refreshControl={usePullToRefresh(refresh)}
       hero={
         <Hero
-          picture={DAWN_BALLOONS}
+          picture={posting && posting.flag !== 'green' ? EMPTY_SKY : DAWN_BALLOONS}
           minHeight={210}
-          eyebrow={status.headline.posting ? t('balloons.official', { date }) : date}
+          eyebrow={posting ? t('balloons.official', { date }) : date}
           title={words.title(status)}
           caption={words.caption(status) || undefined}
         />
@@ -53,9 +56,9 @@ export function BalloonsScreen(): ReactNode {
         <BookedMornings />
       </Boundary>
       <MorningOutlook status={status} outlooks={outlooks} />
-      <Viewpoints morning={comingMorning(status.now)} />
+      <Viewpoints status={status} />
       <Heading title={t('balloons.record')} />
-      <TodaysPostings status={status} />
+      {status.query.data && <TodaysPostings status={status} />}
       <PastMornings sectors={status.query.data ?? []} />
       <Card>
         <ListRow

@@ -2,6 +2,7 @@ import { comingMorning } from '@periyol/shared/rules/balloonFlag';
 import { addDays, type PlainDate } from '@periyol/shared/rules/plainDate';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { OnlineNotice } from '../../api/OnlineNotice';
 import type { FlagStatus } from '../../balloons/useFlagStatus';
 import type { Outlooks } from '../../balloons/useOutlooks';
@@ -30,7 +31,10 @@ export function MorningOutlook({ status, outlooks }: { status: FlagStatus; outlo
   const first = comingMorning(status.now);
   const dates = Array.from({ length: MORNINGS_AHEAD }, (_, day) => addDays(first, day)).filter(outlookFor);
   const shown = dates.find((date) => date === picked) ?? first;
-  const posted = shown > status.today ? status.postedFor(shown) : null;
+  const officialPill = (date: PlainDate): ReactNode => {
+    const posted = date > status.today && status.postedFor(date);
+    return posted && <FlagPill flag={posted} />;
+  };
   const names = {
     [status.today]: t('balloons.thisMorning'),
     [addDays(status.today, 1)]: t('balloons.tomorrow'),
@@ -56,19 +60,15 @@ export function MorningOutlook({ status, outlooks }: { status: FlagStatus; outlo
               style={[styles.morning, date === shown && styles.chosenMorning]}
             >
               <Text variant="label">{names[date] ?? format.date(date, 'weekday')}</Text>
-              <OutlookPill outlook={outlookFor(date)} />
+              <View style={styles.pills}>
+                {officialPill(date)}
+                <OutlookPill outlook={outlookFor(date)} />
+              </View>
             </Tap>
           ))}
         </ChipGroup>
       )}
       <Card title={dates.length === 0 ? names[shown] : undefined}>
-        {posted && (
-          <Heading
-            variant="row"
-            title={t('balloons.alreadyPosted', { date: format.date(shown) })}
-            aside={<FlagPill flag={posted} />}
-          />
-        )}
         <OutlookFacts date={shown} outlook={outlookFor(shown)} />
       </Card>
       <Notice title={t('balloons.outlook.banner')} detail={t('balloons.outlook.bannerDetail')} />

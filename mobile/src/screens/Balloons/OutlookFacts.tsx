@@ -3,8 +3,9 @@ import { riskLevel } from '@periyol/shared/rules/outlook';
 import type { PlainDate } from '@periyol/shared/rules/plainDate';
 import { sunTimes } from '@periyol/shared/rules/sun';
 import type { FlightOutlook } from '@periyol/shared/schemas/balloons';
-import type { ReactNode } from 'react';
+import { Children, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
 import { Cluster } from '../../components/Cluster';
 import { Fact } from '../../components/Fact';
 import { Tag } from '../../components/Tag';
@@ -12,6 +13,19 @@ import { Text } from '../../components/Text';
 import { WeatherCredit } from '../../components/WeatherCredit';
 import { useMeasure } from '../../i18n/useMeasure';
 import { useMoment } from '../../i18n/useMoment';
+import { useStyles } from './styles';
+
+function Columns({ children }: { children: ReactNode }): ReactNode {
+  const { width, fontScale } = useWindowDimensions();
+  const cell = { width: width / fontScale < 375 ? '50%' : '33.33%', paddingEnd: 2 } as const;
+  return (
+    <View style={useStyles().columns}>
+      {Children.map(children, (fact) => (
+        <View style={cell}>{fact}</View>
+      ))}
+    </View>
+  );
+}
 
 export function OutlookFacts({ date, outlook }: { date: PlainDate; outlook?: FlightOutlook }): ReactNode {
   const { t } = useTranslation();
@@ -47,7 +61,7 @@ export function OutlookFacts({ date, outlook }: { date: PlainDate; outlook?: Fli
           ))}
         </Cluster>
       )}
-      <Cluster>
+      <Columns>
         {sunrise}
         <Fact icon="weather-windy" label={t('weather.wind')} value={measure(windKmh, 'kmh')} />
         <Fact icon="windsock" label={t('balloons.outlook.gusts')} value={measure(gustKmh, 'kmh')} />
@@ -62,7 +76,7 @@ export function OutlookFacts({ date, outlook }: { date: PlainDate; outlook?: Fli
           label={t('balloons.outlook.lowCloud')}
           value={measure(lowCloudRisk === null ? null : lowCloudRisk * 100, 'percent')}
         />
-      </Cluster>
+      </Columns>
       <Text variant="small" color="secondary">
         {t('balloons.outlook.asOf', { time: moment(new Date(fetchedAt)) })}
       </Text>

@@ -25,7 +25,7 @@ export function PastMornings({ sectors }: { sectors: BalloonStatus[] }): ReactNo
 
   return (
     <Card title={t('balloons.history')}>
-      <View style={styles.calendar}>
+      <View style={styles.columns}>
         {mornings.map(({ date, flag }) => (
           <View
             key={date}

@@ -54,7 +54,7 @@ function SectorCard({ title, rows, headlined }: CardProps): ReactNode {
   );
 }
 
-/** This morning's flags. What is posted ahead is in the headline, and gets a card only when sectors differ. */
+/** This morning's flags, under whatever is already posted for a morning that they do not show yet. */
 export function SectorFlags({ status }: { status: FlagStatus }): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
@@ -63,7 +63,7 @@ export function SectorFlags({ status }: { status: FlagStatus }): ReactNode {
 
   return (
     <>
-      {postedFor(ahead) === 'mixed' && (
+      {postedFor(ahead) && (
         <SectorCard
           title={t('balloons.alreadyPosted', { date: format.date(ahead, 'weekday') })}
           headlined={headline.posting}

@@ -1,25 +1,35 @@
+import { comingMorning } from '@periyol/shared/rules/balloonFlag';
 import { istanbulTime } from '@periyol/shared/rules/istanbulTime';
-import { MINUTE_MS, type PlainDate } from '@periyol/shared/rules/plainDate';
+import { MINUTE_MS } from '@periyol/shared/rules/plainDate';
 import { sunTimes } from '@periyol/shared/rules/sun';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { FlagStatus } from '../../balloons/useFlagStatus';
 import { EntryTile } from '../../components/EntryTile';
+import { FlagPill } from '../../components/FlagPill';
 import { Grid } from '../../components/Grid';
 import { Heading } from '../../components/Heading';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useListing } from '../../guide/useGuide';
 
-export function Viewpoints({ morning }: { morning: PlainDate }): ReactNode {
+export function Viewpoints({ status }: { status: FlagStatus }): ReactNode {
   const { t } = useTranslation();
   const viewpoints = useListing().filter(({ group }) => group === 'viewpoint');
+  const morning = comingMorning(status.now);
   const time = istanbulTime(new Date(sunTimes(morning).sunrise.getTime() - 30 * MINUTE_MS));
 
   return (
     <>
       <Heading
         title={t('balloons.watch')}
-        aside={<Tag tone="accent" icon="clock-outline" label={t('balloons.beThere', { time })} />}
+        aside={
+          status.postedFor(morning) === 'red' ? (
+            <FlagPill flag="red" />
+          ) : (
+            <Tag tone="accent" icon="clock-outline" label={t('balloons.beThere', { time })} />
+          )
+        }
       />
       <Text color="secondary">{t('balloons.watchWhy')}</Text>
       <Grid>

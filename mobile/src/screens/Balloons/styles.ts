@@ -13,7 +13,8 @@ export const useStyles = themedStyles((colors) => ({
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
+  pills: { flexDirection: 'row', gap: 6 },
   chosenMorning: { padding: 10, borderWidth: 2, borderColor: colors.accentEdge },
-  calendar: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 10 },
+  columns: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 10 },
   calendarDay: { width: '14.28%', alignItems: 'center', gap: 2 },
 }));

@@ -17,6 +17,7 @@ import { CommonAmounts } from './CommonAmounts';
 import { useStyles } from './styles';
 
 const EXAMPLE_AMOUNT = '100';
+const LARGE_RESULT_CHARACTERS = 10;
 
 export function ConverterScreen(): ReactNode {
   const { t } = useTranslation();
@@ -34,6 +35,7 @@ export function ConverterScreen(): ReactNode {
   const converted = rate && amount !== null ? amount * (isFromLira ? rate.rate : 1 / rate.rate) : null;
   const shown = (value: number | null, code: string): string =>
     value === null ? '…' : formatMoney(value, code, language);
+  const result = rate || query.isLoading ? shown(converted, to) : t('online.rateUnavailable');
 
   return (
     <Screen title={t('converter.title')}>
@@ -47,27 +49,23 @@ export function ConverterScreen(): ReactNode {
         error={amount === null ? t('converter.invalid') : undefined}
         style={styles.amount}
       />
-      <View style={styles.result}>
-        <View role="status" aria-live="polite" style={styles.words}>
+      <View role="status" aria-live="polite" style={styles.result}>
+        <View style={styles.source}>
           <Text variant="row">{shown(amount, from)}</Text>
-          {rate || query.isLoading ? (
-            <Text variant="display" color="accent">
-              {shown(converted, to)}
-            </Text>
-          ) : (
-            <Text variant="figure">{t('online.rateUnavailable')}</Text>
-          )}
-          {rate && <RateNote rate={rate} />}
-          <Text variant="small" color="secondary">
-            {t(rate ? 'converter.midRate' : 'converter.noRate')}
-          </Text>
+          <IconButton
+            kind="floating"
+            icon="swap-vertical"
+            label={t('converter.swap')}
+            onPress={() => setIsFromLira(!isFromLira)}
+          />
         </View>
-        <IconButton
-          kind="floating"
-          icon="swap-vertical"
-          label={t('converter.swap')}
-          onPress={() => setIsFromLira(!isFromLira)}
-        />
+        <Text variant={result.length > LARGE_RESULT_CHARACTERS ? 'title' : 'display'} color="accent">
+          {result}
+        </Text>
+        {rate && <RateNote rate={rate} />}
+        <Text variant="small" color="secondary">
+          {t(rate ? 'converter.midRate' : 'converter.noRate')}
+        </Text>
       </View>
       {rate && <CommonAmounts rate={rate} />}
       <CurrencyCard />

@@ -4,14 +4,14 @@ import { themedStyles } from '../../theme/useTheme';
 export const useStyles = themedStyles((colors) => ({
   amount: { fontSize: TYPE_SCALE.figure.fontSize, lineHeight: TYPE_SCALE.figure.lineHeight },
   result: {
-    flexDirection: 'row',
-    gap: 8,
+    gap: 2,
     padding: 18,
+    paddingTop: 14,
     borderRadius: RADIUS.large,
     backgroundColor: colors.peach,
     boxShadow: SHADOW.pastel,
   },
-  words: { flex: 1, gap: 2 },
+  source: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -27,7 +27,7 @@ export function AlertSettings(): ReactNode {
   );
 
   return (
-    <Card title={t('alerts.title')}>
+    <Card role="group" aria-label={t('alerts.title')} title={t('alerts.title')}>
       {toggleFor('notifyEvening', 'evening')}
       {toggleFor('notifyMorning', 'morning')}
       {attempt?.step === 'denied' && (

@@ -32,7 +32,9 @@ export function CurrentWeather({ weather, areaName }: { weather: Weather; areaNa
       </Text>
       <View style={styles.row}>
         <View style={styles.words}>
-          <Text variant="display">{measure(temperatureC, 'celsius')}</Text>
+          <Text variant="display" language="en">
+            {measure(temperatureC, 'celsius')}
+          </Text>
           {sky && <Text variant="prose">{t(`weather.sky.${sky}`)}</Text>}
         </View>
         <SkyIcon sky={sky} size={76} isNight={isNight} />

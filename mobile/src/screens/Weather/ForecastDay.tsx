@@ -34,10 +34,10 @@ export function ForecastDay({ day, today }: { day: Weather['days'][number]; toda
         </Text>
       </View>
       <View accessible role="img" aria-label={t('weather.range', { low, high })}>
-        <Text variant="tile" align="end">
+        <Text variant="tile" align="end" language="en">
           {high}
         </Text>
-        <Text variant="small" color="secondary" align="end">
+        <Text variant="small" color="secondary" align="end" language="en">
           {low}
         </Text>
       </View>
