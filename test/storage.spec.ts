@@ -46,7 +46,7 @@ test('full storage is reported, and the change is saved once there is room', asy
   await app.open({ controls: { storageFull: true } });
   await addReadyPlan(app, page);
   await page.getByRole('button', { name: 'Safety' }).click();
-  await expect(page.getByRole('button', { name: 'Call 112' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Call 112', exact: true })).toBeVisible();
   await expect(page.getByRole('alert')).toContainText('Your last change is not saved');
 
   await app.setControls({ storageFull: false });

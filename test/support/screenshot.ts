@@ -1,4 +1,5 @@
 import { mkdir } from 'node:fs/promises';
+import { dirname } from 'node:path';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 import { repositoryPath } from '../../dev/expo';
@@ -25,8 +26,7 @@ export async function saveScreenshot(page: Page, name: string, height?: number) 
   const dark = await shootWhenStill(page, 'dark');
   const light = await shootWhenStill(page, 'light');
   if (height) await page.setViewportSize(viewport);
-  await mkdir(repositoryPath('screenshots'), { recursive: true });
-  await sharp([light, dark], { join: { across: 2, shim: 12 } }).toFile(
-    repositoryPath(`screenshots/${name}.png`),
-  );
+  const file = repositoryPath(`screenshots/${name}.png`);
+  await mkdir(dirname(file), { recursive: true });
+  await sharp([light, dark], { join: { across: 2, shim: 12 } }).toFile(file);
 }
