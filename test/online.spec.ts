@@ -16,7 +16,7 @@ test('Weather shows each area, and offline keeps the last value with its time', 
   await openTool(app, page, 'Weather');
   await expect(page.getByRole('img', { name: /^Low .*, high / })).toHaveCount(3);
   await page.getByRole('radio', { name: 'Avanos' }).click();
-  await expect(page.getByText('Avanos at 09:00')).toBeVisible();
+  await expect(page.getByText('Avanos · 09:00')).toBeVisible();
   await expect(page.getByRole('link', { name: 'Weather data by Open-Meteo' })).toBeVisible();
 
   await app.cutNetwork();
@@ -37,7 +37,7 @@ test('a call that cannot connect is retried twice, and then when the user asks',
   expect(weatherCalls(app)).toHaveLength(3);
 
   await page.getByRole('button', { name: 'Try again' }).click();
-  await expect(page.getByText('Göreme at 09:00')).toBeVisible();
+  await expect(page.getByText('Göreme · 09:00')).toBeVisible();
 });
 
 test('a slow call gives up after 15 seconds', async ({ app, page }) => {

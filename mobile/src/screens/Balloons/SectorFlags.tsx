@@ -1,4 +1,5 @@
 import { decidingPosting, isBeforeFive, morningFlag, type Posting } from '@periyol/shared/rules/balloonFlag';
+import { morningHeadline } from '@periyol/shared/rules/flagHeadline';
 import { addDays } from '@periyol/shared/rules/plainDate';
 import { SECTOR_REGION_IDS, type Flag, type Sector } from '@periyol/shared/rules/sectors';
 import type { ReactNode } from 'react';
@@ -16,9 +17,10 @@ interface CardProps {
   rows: { sector: Sector; flag: Flag; posting: Posting | undefined }[];
   /** The posting whose times the hero already shows. */
   headlined: Posting | undefined;
+  hasOpenGreen?: boolean;
 }
 
-function SectorCard({ title, rows, headlined }: CardProps): ReactNode {
+function SectorCard({ title, rows, headlined, hasOpenGreen }: CardProps): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useFlagWords();
@@ -32,7 +34,7 @@ function SectorCard({ title, rows, headlined }: CardProps): ReactNode {
   const timesDiffer = new Set(times).size > 1;
   const notes = [
     !timesDiffer && times[0] !== (headlined && words.times(headlined)) && times[0],
-    rows.some(({ flag }) => flag === 'green') && t('balloons.greenCaveat'),
+    hasOpenGreen && t('balloons.greenCaveat'),
   ].filter(Boolean);
 
   return (
@@ -75,6 +77,7 @@ export function SectorFlags({ status }: { status: FlagStatus }): ReactNode {
       )}
       <SectorCard
         title={t('balloons.thisMorning')}
+        hasOpenGreen={sectors.some((record) => morningHeadline(record).kind === 'permitted')}
         headlined={headline.posting}
         rows={sectors.map((record) => {
           const [flag, posting] = [morningFlag(record), decidingPosting(record.postings, today)];
