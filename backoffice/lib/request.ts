@@ -15,17 +15,22 @@ function encode(payload: object | undefined): { body?: BodyInit; headers?: Recor
   return { body };
 }
 
+function currentToken(): string {
+  return useSession.getState().session?.csrfToken ?? '';
+}
+
 export async function request<T>(
   method: 'GET' | 'POST' | 'DELETE',
   path: string,
   replySchema: z.ZodMiniType<T>,
   payload?: object,
 ): Promise<T> {
+  const csrfToken = currentToken();
   const { body, headers } = encode(payload);
   const response = await fetch(API_ROOT + path, {
     method,
     body,
-    headers: { ...headers, 'csrf-token': useSession.getState().session?.csrfToken ?? '' },
+    headers: { ...headers, 'csrf-token': csrfToken },
   }).catch((cause: unknown) => {
     throw new Error('The server cannot be reached. Check your connection and try again.', { cause });
   });
@@ -38,6 +43,7 @@ export async function request<T>(
   }
   const refusal = errorReplySchema.safeParse(reply).data;
   if (!refusal) throw new Error(`The server had a problem (${response.status}). Try again in a moment.`);
-  if (refusal.code === 'unauthorized') useSession.setState({ lapsed: true });
+  // A slow refusal of the old session must not end the one that has replaced it.
+  if (refusal.code === 'unauthorized' && csrfToken === currentToken()) useSession.setState({ lapsed: true });
   throw new ApiError(refusal.code, response.status, refusal.message);
 }

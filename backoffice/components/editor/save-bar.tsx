@@ -56,7 +56,7 @@ export function SaveBar({
             busy={editor.isSaving}
             disabled={editor.base && !editor.isChanged}
           >
-            {collection === 'offers' ? 'Save and show to visitors' : 'Save draft'}
+            {collection === 'offers' ? 'Save and go live' : 'Save draft'}
           </Button>
         </div>
       </div>

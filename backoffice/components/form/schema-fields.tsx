@@ -24,6 +24,12 @@ function widthClass(field: FieldKind): string | undefined {
     : undefined;
 }
 
+/** Verifying hours or a fee, or entering an offer's price, is a check made today. */
+function datedBy(changed: Values, today: string): Values {
+  if (changed.status === 'verified') return { checkedAt: today };
+  return 'priceTry' in changed ? { updatedAt: today } : {};
+}
+
 function Control({ field, ...bound }: FieldProps<unknown> & { field: FieldKind }): ReactNode {
   const today = useToday();
   // The schema that chose the control also vouches for the type of its value.
@@ -97,10 +103,7 @@ function SchemaField({ schema, ...bound }: Bound<unknown> & { schema: Schema }):
 /** A control for each field of `shape`, which may be only some of the fields of `value`. */
 export function SchemaFields({ shape, path, value, onChange }: Bound<Values> & { shape: Shape }): ReactNode {
   const today = useToday();
-  const change = (fields: Values): void => {
-    const isVerifying = fields.status === 'verified' && 'checkedAt' in value;
-    onChange({ ...value, ...fields, ...(isVerifying && { checkedAt: today }) });
-  };
+  const change = (fields: Values): void => onChange({ ...value, ...fields, ...datedBy(fields, today) });
 
   return (
     <div className="@container">

@@ -45,9 +45,9 @@ export function Skyline(): ReactNode {
       />
       {CHIMNEYS.map((spot) => (
         <g key={at(spot)} transform={at(spot)}>
-          <path d="M-62 20C-34-40-20-110-16-180h32C20-110 34-40 62 20Z" className="fill-rock" />
+          <path d="M-84 20C-46-40-22-110-10-180h20C22-110 46-40 84 20Z" className="fill-rock" />
           <path
-            d="M0-228c16 14 28 32 34 54-22 10-46 10-68 0 6-22 18-40 34-54ZM-7-70v-16a7 7 0 0 1 14 0v16Z"
+            d="M-6-208 14-204 38-180 20-174-30-175-38-183ZM-7-70v-16a7 7 0 0 1 14 0v16Z"
             className="fill-rock-cap"
           />
         </g>

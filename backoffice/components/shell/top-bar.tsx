@@ -36,17 +36,20 @@ export function TopBar({ editorName }: { editorName: string }): ReactNode {
         <Link href="/">
           <Wordmark />
         </Link>
-        <nav aria-label="Main" className="order-last flex w-full flex-wrap md:order-none md:w-auto md:gap-1">
+        <nav
+          aria-label="Main"
+          className="order-last flex w-full flex-wrap justify-between md:order-none md:w-auto md:gap-1"
+        >
           {Object.entries(AREAS).map(([label, href]) => (
             <Link
               key={href}
               href={href}
               aria-current={href === current ? 'page' : undefined}
-              className="flex min-h-11 items-center gap-2 rounded-full px-2.5 font-semibold transition hover:text-accent-text aria-[current]:bg-accent-tint aria-[current]:text-accent-text md:px-4 md:text-[15px]"
+              className="relative flex min-h-11 items-center gap-2 rounded-xl md:rounded-full px-1.5 text-[13px] font-semibold transition hover:text-accent-text aria-[current]:bg-accent-tint aria-[current]:text-accent-text md:px-4 md:text-[15px]"
             >
               {label}
               {href === AREAS.Publish && waiting > 0 && (
-                <span className="rounded-full bg-accent px-2 py-0.5 text-xs font-bold text-on-accent">
+                <span className="rounded-full bg-accent px-2 py-0.5 text-xs font-bold text-on-accent max-md:absolute max-md:-end-2 max-md:-top-1.5">
                   {waiting}
                   <span className="sr-only"> waiting</span>
                 </span>

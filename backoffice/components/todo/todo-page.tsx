@@ -40,7 +40,7 @@ function TaskTile({
       scroll={false}
       aria-current={isChosen || undefined}
       className={clsx(
-        'relative overflow-hidden rounded-[20px] p-4 ring-accent transition hover:-translate-y-0.5 aria-[current]:ring-2',
+        'relative overflow-hidden rounded-[20px] p-4 max-md:last:col-span-2 ring-accent transition hover:-translate-y-0.5 aria-[current]:ring-2',
         pastel,
       )}
     >
