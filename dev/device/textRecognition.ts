@@ -24,7 +24,10 @@ export const adapter: TextRecognitionAdapter = {
       langPath: '/ocr',
       cacheMethod: 'none',
     });
-    const { data } = await (await worker).recognize(picture, { rotateAuto: true }, { blocks: true });
+    const tesseract = await worker;
+    // Left to guess the resolution, it reports its guess as a console error.
+    await tesseract.setParameters({ user_defined_dpi: '300' });
+    const { data } = await tesseract.recognize(picture, { rotateAuto: true }, { blocks: true });
     return (data.blocks ?? [])
       .flatMap(({ paragraphs }) => paragraphs.flatMap(({ lines }) => lines))
       .map(({ text, bbox: { x0, y0, x1, y1 } }) => ({

@@ -17,6 +17,7 @@ const match = createGlossaryMatcher([
   term('Et', ['meat']),
   term('Su'),
   term('Bal'),
+  term('Porsiyon'),
 ]);
 
 test.each([
@@ -28,6 +29,7 @@ test.each([
   ['Kol böreği', 'Börek'],
   ['Çiğköfte', 'Çiğ köfte'],
   ['Peynirler', 'Peynir'],
+  ['Mantı 1,5 porsiyon', 'Mantı'],
 ])('%s is found as %s', (name, turkish) => {
   expect(match(name).entries[0]?.turkish).toBe(turkish);
 });

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { correctPrice, pendingRequest, readScan, withReply } from '../src/rules/menuScan';
+import { correctPrice, pendingTranslation, readScan, withReply } from '../src/rules/menuScan';
 import { parseMenu } from '../src/rules/parseMenu';
 import type { TranslationJob } from '../src/schemas/translationJob';
 
@@ -15,18 +15,18 @@ const isAyran = (name: string) => name === 'Ayran';
 
 /** Plays the backend, which explains each dish with its own price. */
 function answered(job: TranslationJob) {
-  const request = pendingRequest(job, 'en', isAyran);
-  if (!request) throw new Error('Nothing was asked for.');
-  const resultItems = parseMenu(request.sourceText).map(({ name, priceTry }) => ({
+  const pending = pendingTranslation(job, 'en', isAyran);
+  if (!pending) throw new Error('Nothing was asked for.');
+  const resultItems = parseMenu(pending.request.sourceText).map(({ name, priceTry }) => ({
     original: name,
     explanation: `for ${priceTry}`,
     priceTry,
   }));
-  return withReply(job, request, { resultItems });
+  return withReply(job, pending, { resultItems });
 }
 
 test('text with no price is a sign, and is sent whole', () => {
-  expect(pendingRequest(scan('Zelve 5 km\nPark yapılmaz'), 'de', isAyran)).toEqual({
+  expect(pendingTranslation(scan('Zelve 5 km\nPark yapılmaz'), 'de', isAyran)?.request).toEqual({
     kind: 'text',
     sourceText: 'Zelve 5 km\nPark yapılmaz',
     targetLang: 'de',
@@ -34,19 +34,19 @@ test('text with no price is a sign, and is sent whole', () => {
 });
 
 test('a menu that the glossary explains in full sends nothing', () => {
-  expect(pendingRequest(scan('Ayran 50 TL'), 'en', isAyran)).toBeNull();
+  expect(pendingTranslation(scan('Ayran 50 TL'), 'en', isAyran)).toBeNull();
 });
 
 test('explanations land on their own dishes, namesakes included, and are asked for once in each language', () => {
   const job = answered(scan('PİDELER\nKarışık 300\nAyran 50\nIZGARALAR\nKarışık 700'));
-  expect(job.dishes.map(({ explanation }) => explanation)).toEqual(['for 300', '', 'for 700']);
-  expect(pendingRequest(job, 'en', isAyran)).toBeNull();
-  expect(pendingRequest(job, 'ko', isAyran)?.sourceText).toBe('Karışık: 300 TL\nKarışık: 700 TL');
+  expect(job.dishes.map(({ explanation }) => explanation)).toEqual(['for 300', null, 'for 700']);
+  expect(pendingTranslation(job, 'en', isAyran)).toBeNull();
+  expect(pendingTranslation(job, 'ko', isAyran)?.request.sourceText).toBe('Karışık: 300 TL\nKarışık: 700 TL');
 });
 
-test('no more text is sent than was reviewed', () => {
+test('a request never grows past 4,000 characters', () => {
   const text = 'Xy 50\n'.repeat(666).trim();
-  expect(pendingRequest(scan(text), 'en', isAyran)?.sourceText).toBe(text);
+  expect(pendingTranslation(scan(text), 'en', isAyran)?.request.sourceText).toBe(text);
 });
 
 test('a correction changes one amount and settles the doubt', () => {
@@ -58,4 +58,10 @@ test('a correction changes one amount and settles the doubt', () => {
     foreignPrice: null,
     doubt: null,
   });
+});
+
+test('a long menu is asked for twelve dishes at a time', () => {
+  const menu = scan([...'abcdefghijklmnopqrst'].map((letter) => `Kebap ${letter}x 300 TL`).join('\n'));
+  const explained = ({ dishes }: TranslationJob) => dishes.filter(({ explanation }) => explanation).length;
+  expect([explained(answered(menu)), explained(answered(answered(menu)))]).toEqual([12, 20]);
 });

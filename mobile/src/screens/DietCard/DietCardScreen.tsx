@@ -65,8 +65,20 @@ export function DietCardScreen({ route }: ScreenProps<'DietCard'>): ReactNode {
     </View>
   );
 
+  // A bare "no" could be taken for "not for you", so an answer brings its question with it.
+  const footer = (
+    <>
+      {given !== undefined && !readsTurkish && (
+        <Text variant="label" align="center">
+          {card.question}
+        </Text>
+      )}
+      {answers}
+    </>
+  );
+
   return (
-    <Screen title={card.title} footer={answers}>
+    <Screen title={card.title} footer={footer}>
       <View style={styles.placard}>
         <Text variant="row" language="tr" maxFontSizeMultiplier={1.4} style={styles.statement}>
           {card.statementTurkish}

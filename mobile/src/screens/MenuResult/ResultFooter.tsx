@@ -11,10 +11,24 @@ import { Tile } from '../../components/Tile';
 import { styles } from './styles';
 import type { ChangeJob } from './useExplanations';
 
-export function ResultFooter({ job, changeJob }: { job: TranslationJob; changeJob: ChangeJob }): ReactNode {
+interface Props {
+  job: TranslationJob;
+  showsDishes: boolean;
+  changeJob: ChangeJob;
+}
+
+export function ResultFooter({ job, showsDishes, changeJob }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isMenu = job.kind === 'menu';
+  const scanAgain = (
+    <Tile
+      pastel="peach"
+      title={t('tools.result.again')}
+      caption={t('tools.result.againCaption')}
+      onPress={() => navigation.navigate('MenuTranslator', undefined, { pop: true })}
+    />
+  );
   return (
     <View style={styles.stack}>
       {isMenu && (
@@ -25,20 +39,19 @@ export function ResultFooter({ job, changeJob }: { job: TranslationJob; changeJo
           </Text>
         </View>
       )}
-      <Grid>
-        <Tile
-          pastel="sage"
-          title={t('tools.result.ask')}
-          caption={t('tools.result.askCaption')}
-          onPress={() => navigation.navigate('DietCards')}
-        />
-        <Tile
-          pastel="peach"
-          title={t('tools.result.again')}
-          caption={t('tools.result.againCaption')}
-          onPress={() => navigation.navigate('MenuTranslator', undefined, { pop: true })}
-        />
-      </Grid>
+      {showsDishes ? (
+        <Grid>
+          <Tile
+            pastel="sage"
+            title={t('tools.result.ask')}
+            caption={t('tools.result.askCaption')}
+            onPress={() => navigation.navigate('DietCards')}
+          />
+          {scanAgain}
+        </Grid>
+      ) : (
+        scanAgain
+      )}
       {job.dishes.length > 0 && (
         <Button
           kind="plain"

@@ -78,7 +78,7 @@ export function ScanResult({ job, fromPhoto }: { job: TranslationJob; fromPhoto?
           />
         )}
         ListHeaderComponent={header}
-        ListFooterComponent={<ResultFooter job={job} changeJob={changeJob} />}
+        ListFooterComponent={<ResultFooter job={job} showsDishes={rows.length > 0} changeJob={changeJob} />}
         contentContainerStyle={styles.list}
       />
       <Sheet {...control} title={t('tools.price.edit')} subtitle={edited?.dish.name}>

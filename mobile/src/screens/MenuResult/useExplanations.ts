@@ -1,8 +1,7 @@
 import type { Localized } from '@periyol/shared/rules/localize';
 import { createGlossaryMatcher, type GlossaryMatch } from '@periyol/shared/rules/matchGlossary';
-import { pendingRequest, withReply } from '@periyol/shared/rules/menuScan';
+import { pendingTranslation, withReply, type PendingTranslation } from '@periyol/shared/rules/menuScan';
 import type { GlossaryEntry } from '@periyol/shared/schemas/food';
-import type { TranslationRequest } from '@periyol/shared/schemas/translation';
 import type { TranslationJob } from '@periyol/shared/schemas/translationJob';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import type { OnlineProblem } from '../../api/problems';
@@ -28,21 +27,21 @@ export function useExplanations(job: TranslationJob, changeJob: ChangeJob): Expl
   const isOnScreen = useIsOnScreen();
   const lookUp = useMemo(() => createGlossaryMatcher(glossary), [glossary]);
   const pending = useMemo(
-    () => pendingRequest(job, language, (name) => lookUp(name).complete),
+    () => pendingTranslation(job, language, (name) => lookUp(name).complete),
     [job, language, lookUp],
   );
-  const { run, problem, isOffline, isRunning } = useOnlineAction(async (api, request: TranslationRequest) => {
-    const reply = await api.translate(request);
-    changeJob((latest) => withReply(latest, request, reply));
+  const { run, problem, isOffline, isRunning } = useOnlineAction(async (api, asked: PendingTranslation) => {
+    const reply = await api.translate(asked.request);
+    changeJob((latest) => withReply(latest, asked, reply));
   });
 
   const send = (): void => void (pending && run(pending));
   const sendByItself = useEffectEvent(send);
   // A failure waits for "Try again", since every attempt can cost the operator.
-  const isDue = pending !== null && isOnScreen && !isOffline && !isRunning && !problem;
+  const dueText = isOnScreen && !isOffline && !isRunning && !problem && pending?.request.sourceText;
   useEffect(() => {
-    if (isDue) sendByItself();
-  }, [isDue]);
+    if (dueText) sendByItself();
+  }, [dueText]);
 
   return { lookUp, problem: pending && problem, retry: send };
 }

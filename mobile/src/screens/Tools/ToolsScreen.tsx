@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHomeRate } from '../../api/useHomeRate';
 import { useIsOnline } from '../../api/useIsOnline';
 import { DAWN_BALLOONS } from '../../components/Cover';
 import { Grid } from '../../components/Grid';
@@ -28,6 +29,8 @@ export function ToolsScreen(): ReactNode {
   const isOnline = useIsOnline();
   const offersAi = useSetting('aiAgeConfirmed') !== false;
   const dish = useListing().find(({ collection }) => collection === 'food');
+  // Fetched while there is a signal, for a menu that is read where there is none.
+  useHomeRate();
 
   const tile = (name: keyof typeof TOOLS): ReactNode => {
     const { screen, online, ...look } = TOOLS[name];

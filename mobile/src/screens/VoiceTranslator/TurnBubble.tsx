@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Button } from '../../components/Button';
 import { Bubble } from '../../components/Conversation';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
@@ -9,7 +10,14 @@ import { useSpeak } from '../../hooks/useSpeak';
 import { SPEAKER_PASTELS, useStyles } from './styles';
 import type { SpokenTurn } from './useInterpreter';
 
-export function TurnBubble({ turn, isAwaited }: { turn: SpokenTurn; isAwaited: boolean }): ReactNode {
+interface Props {
+  turn: SpokenTurn;
+  isAwaited: boolean;
+  canRetry: boolean;
+  onRetry: () => void;
+}
+
+export function TurnBubble({ turn, isAwaited, canRetry, onRetry }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const speak = useSpeak();
@@ -20,9 +28,17 @@ export function TurnBubble({ turn, isAwaited }: { turn: SpokenTurn; isAwaited: b
         <Text color="secondary" language={utterance.sourceLang}>
           {utterance.sourceText}
         </Text>
-        {translation === undefined ? (
-          isAwaited && <Working label={t('tools.translating')} />
-        ) : (
+        {isAwaited && <Working label={t('tools.translating')} />}
+        {!isAwaited && translation === undefined && (
+          <Button
+            kind="plain"
+            icon="refresh"
+            label={t('common.tryAgain')}
+            disabled={!canRetry}
+            onPress={onRetry}
+          />
+        )}
+        {translation !== undefined && (
           <Text selectable variant="section" language={utterance.targetLang}>
             {translation}
           </Text>

@@ -27,7 +27,7 @@ export function VoiceTranslatorScreen(): ReactNode {
   const links = useLinks();
   const [pair, setPair] = useLanguagePair();
   const pairs = { start: pair, end: reversed(pair) };
-  const { turns, isRunning, isOffline, problem, say, retry } = useInterpreter();
+  const { turns, awaited, isOffline, problem, say, retry } = useInterpreter();
   const sayAs = (speaker: Speaker, sourceText: string): void =>
     say(speaker, { ...pairs[speaker], sourceText });
   const { access, live, fault, allow, start, stop } = useMicrophone(sayAs);
@@ -39,7 +39,7 @@ export function VoiceTranslatorScreen(): ReactNode {
       language={pairs[speaker].sourceLang}
       canListen={access === 'granted' || access === 'checking'}
       isListening={live?.speaker === speaker}
-      disabled={access === 'checking' || isOffline || isRunning || live !== null}
+      disabled={access === 'checking' || isOffline || awaited !== null || live !== null}
       onStart={() => start(speaker, pairs[speaker].sourceLang)}
       onStop={stop}
       onType={() => show(speaker)}
@@ -72,7 +72,13 @@ export function VoiceTranslatorScreen(): ReactNode {
           <EmptyState icon="forum-outline" message={t('tools.voice.empty')} />
         )}
         {turns.map((turn, index) => (
-          <TurnBubble key={index} turn={turn} isAwaited={isRunning && index === turns.length - 1} />
+          <TurnBubble
+            key={index}
+            turn={turn}
+            isAwaited={turn === awaited}
+            canRetry={!isOffline && !awaited}
+            onRetry={() => retry(turn)}
+          />
         ))}
         {fault && (access === 'granted' || turns.length === 0) && (
           <Notice
@@ -87,7 +93,7 @@ export function VoiceTranslatorScreen(): ReactNode {
         )}
         {problem && (
           <>
-            <OnlineNotice problem={problem} onRetry={retry} />
+            <OnlineNotice problem={problem} />
             {isOffline && <OfflineHelp />}
           </>
         )}

@@ -13,22 +13,25 @@ export interface SpokenTurn {
 
 interface Interpreter {
   turns: SpokenTurn[];
-  isRunning: boolean;
+  awaited: SpokenTurn | null;
   isOffline: boolean;
   problem: OnlineProblem | null;
   say: (speaker: Speaker, utterance: Utterance) => void;
-  retry: () => void;
+  retry: (turn: SpokenTurn) => void;
 }
 
 /** Translates each turn and reads it aloud. What was said stays on screen when that fails. */
 export function useInterpreter(): Interpreter {
   const navigation = useNavigation();
   const speak = useSpeak();
-  const { run, isRunning, isOffline, problem } = useTranslateText('voice');
+  const { run, isOffline, problem } = useTranslateText('voice');
   const [turns, setTurns] = useState<SpokenTurn[]>([]);
+  const [awaited, setAwaited] = useState<SpokenTurn | null>(null);
 
-  async function interpret(turn: SpokenTurn | undefined): Promise<void> {
-    const translation = turn && (await run(turn.utterance))?.translation;
+  async function interpret(turn: SpokenTurn): Promise<void> {
+    setAwaited(turn);
+    const translation = (await run(turn.utterance))?.translation;
+    setAwaited(null);
     if (!translation) return;
     setTurns((all) => all.map((each) => (each === turn ? { ...turn, translation } : each)));
     if (navigation.isFocused()) speak(translation, turn.utterance.targetLang);
@@ -36,7 +39,7 @@ export function useInterpreter(): Interpreter {
 
   return {
     turns,
-    isRunning,
+    awaited,
     isOffline,
     problem,
     say(speaker, utterance) {
@@ -44,6 +47,6 @@ export function useInterpreter(): Interpreter {
       setTurns((all) => [...all, turn]);
       void interpret(turn);
     },
-    retry: () => void interpret(turns.at(-1)),
+    retry: (turn) => void interpret(turn),
   };
 }

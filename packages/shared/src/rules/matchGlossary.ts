@@ -99,8 +99,9 @@ export function createGlossaryMatcher<Entry extends Term>(
     let hasUnknownWord = false;
     for (let index = 0; index < words.length;) {
       const match = longestFrom(root, forms, index);
-      if (match) found.push(match);
-      else hasUnknownWord ||= !SERVING_WORD.test(words[index] ?? '');
+      const isServing = (match?.length ?? 1) === 1 && SERVING_WORD.test(words[index] ?? '');
+      if (match && !isServing) found.push(match);
+      hasUnknownWord ||= !match && !isServing;
       index += match?.length ?? 1;
     }
     // Turkish puts the dish after what describes it, so the later of two equal matches leads.

@@ -74,7 +74,8 @@ function readContext(value: number, before: string, after: string): Reading {
 /** Every number on a line that `foldInPlace` has folded, in order. */
 export function findFigures(folded: string): Figure[] {
   const figures: Figure[] = [];
-  for (const match of folded.matchAll(NUMBER)) {
+  // matchAll would copy this long pattern for every line.
+  for (let match = NUMBER.exec(folded); match; match = NUMBER.exec(folded)) {
     const [digits, notAnAmount] = match;
     const [start, end] = [match.index, match.index + digits.length];
     const taken = figures.at(-1)?.end ?? 0;

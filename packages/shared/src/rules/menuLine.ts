@@ -17,11 +17,12 @@ const EDGE_CHARACTERS = ' .,:;-–—=/|*•·_';
 const LETTER = /\p{L}/u;
 
 function tidyName(text: string): string {
+  if (!LETTER.test(text)) return '';
   const name = text.replace(/[…_]|[.·•\-–—=](?: ?[.·•\-–—=])+|\( *\)| \/(?=\S)/g, ' ').replace(/ +/g, ' ');
   let [start, end] = [0, name.length];
   while (start < end && `${EDGE_CHARACTERS})`.includes(name.charAt(start))) start += 1;
   while (end > start && `${EDGE_CHARACTERS}(`.includes(name.charAt(end - 1))) end -= 1;
-  return LETTER.test(name) ? name.slice(start, end) : '';
+  return name.slice(start, end);
 }
 
 function isPortionOrVintage({ kind, digits, value }: Figure): boolean {
@@ -65,19 +66,23 @@ function completePortionName(name: string, previous: MenuEntry | undefined): str
   return `${dish.trim()} ${name}`.trim();
 }
 
-function emptyEntry(): MenuEntry {
-  return { name: '', prices: [], foreign: null, possiblePrice: null, onRequest: false };
+function newEntry(name = '', onRequest = false): MenuEntry {
+  return { name, prices: [], foreign: null, possiblePrice: null, onRequest };
+}
+
+function namesNoDish(folded: string, onRequest: boolean): boolean {
+  return isNotice(folded) || (!onRequest && isHeading(folded));
 }
 
 function splitAtPrices(line: string, figures: Figure[], prices: Set<Figure>): MenuEntry[] {
   const lastPriceStart = Math.max(-1, ...[...prices].map(({ start }) => start));
-  let entry = emptyEntry();
+  let entry = newEntry();
   const entries = [entry];
   let position = 0;
   figures.forEach((figure, index) => {
     const words = line.slice(position, figure.start);
     if (entry.prices.length > 0 && figure.start <= lastPriceStart && LETTER.test(words)) {
-      entry = emptyEntry();
+      entry = newEntry();
       entries.push(entry);
     }
     entry.name += words;
@@ -95,23 +100,32 @@ function splitAtPrices(line: string, figures: Figure[], prices: Set<Figure>): Me
   return entries;
 }
 
+function without(match: RegExpExecArray | null, text: string): string {
+  return match ? text.slice(0, match.index) + text.slice(match.index + match[0].length) : text;
+}
+
 /** One entry for most lines, several for a line that runs across columns, and none for a heading or notice. */
 export function readMenuLine(printed: string): MenuEntry[] {
   const foldedInFull = foldInPlace(printed);
   const request = ASK_FOR_PRICE.exec(foldedInFull);
-  const withoutRequest = (text: string): string =>
-    request ? text.slice(0, request.index) + text.slice(request.index + request[0].length) : text;
-  const [line, folded] = [withoutRequest(printed), withoutRequest(foldedInFull)];
+  const line = without(request, printed);
+  const folded = without(request, foldedInFull);
 
+  const onRequest = request !== null;
   const figures = /\d/.test(folded) ? findFigures(folded) : [];
-  const closing = figures.length === 0 || hasNoticeWord(folded) ? undefined : closingFigure(folded, figures);
+  if (figures.length === 0) {
+    const name = namesNoDish(folded, onRequest) ? '' : tidyName(line);
+    return name ? [newEntry(name, onRequest)] : [];
+  }
+
+  const closing = hasNoticeWord(folded) ? undefined : closingFigure(folded, figures);
   const prices = choosePrices(folded, figures, closing);
   const hasAmount = prices.size > 0 || figures.some(({ kind }) => kind === 'foreign');
-  if (!hasAmount && (isNotice(folded) || (!request && isHeading(folded)))) return [];
+  if (!hasAmount && namesNoDish(folded, onRequest)) return [];
 
   const entries = splitAtPrices(line, figures, prices);
   for (const entry of entries) {
-    entry.onRequest = request !== null;
+    entry.onRequest = onRequest;
     entry.possiblePrice = prices.size === 0 && closing ? closing.value : null;
   }
   return entries.filter(({ name }) => name || hasAmount);

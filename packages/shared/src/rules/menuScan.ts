@@ -2,6 +2,10 @@ import type { Translation, TranslationRequest } from '../schemas/translation';
 import type { ScannedDish, TranslationJob } from '../schemas/translationJob';
 import type { Language } from './languages';
 import { parseMenu } from './parseMenu';
+import { MAX_TRANSLATION_CHARACTERS } from './toolLimits';
+
+// A whole long menu would outlast the time that a model is given for one reply.
+const DISHES_PER_REQUEST = 12;
 
 /** Text with no price in it is taken for a sign. */
 export function readScan(text: string): Pick<TranslationJob, 'kind' | 'sourceText' | 'dishes'> {
@@ -43,25 +47,40 @@ function printDish({ name, detail, pricesTry: [price] }: ScannedDish): string {
   return `${name}${price ? `: ${price} TL` : ''}${detail ? `\n(${detail})` : ''}`;
 }
 
-/** What the backend has yet to translate, or null. Dishes that the glossary explains in full are not sent. */
-export function pendingRequest(
+export interface PendingTranslation {
+  request: TranslationRequest;
+  /** The dishes that the request settles. */
+  names: Set<string>;
+}
+
+/** What to ask the backend for next, or null. Dishes that the glossary explains in full are not sent. */
+export function pendingTranslation(
   job: TranslationJob,
   targetLang: Language,
   isInGlossary: (name: string) => boolean,
-): TranslationRequest | null {
+): PendingTranslation | null {
   const { kind, sourceText, translation, dishes } = inLanguage(job, targetLang);
-  if (kind !== 'menu') return translation === null ? { kind: 'text', sourceText, targetLang } : null;
+  if (kind !== 'menu') {
+    return translation === null
+      ? { request: { kind: 'text', sourceText, targetLang }, names: new Set() }
+      : null;
+  }
   const unknown = dishes.filter(
     ({ name, detail, explanation }) => explanation === null && (detail || !isInGlossary(name)),
   );
   if (unknown.length === 0) return null;
-  const excerpt = unknown.map(printDish).join('\n');
-  return { kind, sourceText: excerpt.length < sourceText.length ? excerpt : sourceText, targetLang };
+  const names = new Set(unknown.slice(0, DISHES_PER_REQUEST).map(({ name }) => name));
+  const excerpt = dishes
+    .filter(({ name }) => names.has(name))
+    .map(printDish)
+    .join('\n');
+  const fits = excerpt.length <= MAX_TRANSLATION_CHARACTERS;
+  return { request: { kind, sourceText: fits ? excerpt : sourceText, targetLang }, names };
 }
 
 export function withReply(
   job: TranslationJob,
-  request: TranslationRequest,
+  { request, names }: PendingTranslation,
   { resultItems }: Translation,
 ): TranslationJob {
   const current = inLanguage(job, request.targetLang);
@@ -74,6 +93,8 @@ export function withReply(
   };
   return {
     ...current,
-    dishes: current.dishes.map((dish) => ({ ...dish, explanation: dish.explanation ?? explanationOf(dish) })),
+    dishes: current.dishes.map((dish) =>
+      names.has(dish.name) ? { ...dish, explanation: explanationOf(dish) } : dish,
+    ),
   };
 }
