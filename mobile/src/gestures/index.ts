@@ -5,4 +5,5 @@ import type * as parts from './parts';
 const sortableList = lazyPart(async () => (await import('./parts')).SortableList);
 
 export const SortableList = sortableList as typeof parts.SortableList;
-export const gestureParts = [sortableList];
+export const MapStage = lazyPart(async () => (await import('./parts')).MapStage);
+export const gestureParts = [sortableList, MapStage];

@@ -1,1 +1,2 @@
+export { MapStage } from './MapStage';
 export { SortableList } from './SortableList';

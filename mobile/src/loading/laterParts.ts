@@ -19,6 +19,7 @@ export { TodayCard } from '../screens/Explore/TodayCard';
 export { DeletionStatus } from '../screens/FirstRun/DeletionStatus';
 export { FoodScreen } from '../screens/Food/FoodScreen';
 export { MapScreen } from '../screens/Map/MapScreen';
+export { FullMapScreen } from '../screens/Map/MapScreen';
 export { MenuResultScreen } from '../screens/MenuResult/MenuResultScreen';
 export { MenuReviewScreen } from '../screens/MenuReview/MenuReviewScreen';
 export { MenuTranslatorScreen } from '../screens/MenuTranslator/MenuTranslatorScreen';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAP_COLOURS } from '@periyol/shared/rules/mapColours';
-import { MapStage } from '../../gestures/MapStage';
+import { MapStage } from '../../gestures';
 import { TARGET } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { REPORT_POINTS, type MapViewProps } from './scene';
@@ -17,7 +17,9 @@ export function TileMap({ pins, lines, dot, ...stage }: MapViewProps): ReactNode
   const scene = { pins, lines, dot, camera: stage.camera, size: drawn };
   return (
     <View testID="tile-map" style={[StyleSheet.absoluteFill, { backgroundColor }]}>
-      <MapStage {...stage}>{(Placed, press) => <SceneParts {...scene} Placed={Placed} press={press} />}</MapStage>
+      <MapStage {...stage}>
+        {(Placed, press) => <SceneParts {...scene} Placed={Placed} press={press} />}
+      </MapStage>
     </View>
   );
 }

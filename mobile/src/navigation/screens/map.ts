@@ -1,5 +1,5 @@
 import type { Point } from '@periyol/shared/rules/geo';
-import { lazyPart } from '../../loading/lazyPart';
+import { laterPart } from '../../loading/laterPart';
 
 export type MapFocus =
   | { kind: 'place' | 'region' | 'terminal' | 'trail'; id: string }
@@ -9,5 +9,5 @@ export type MapFocus =
 export type MapParams = { FullMap: MapFocus };
 
 export const mapScreens = {
-  FullMap: lazyPart(async () => (await import('../../screens/Map/MapScreen')).FullMapScreen),
+  FullMap: laterPart('FullMapScreen'),
 };

@@ -8,6 +8,7 @@ import { Cluster } from '../../components/Cluster';
 import { EntryGone, EntryPage } from '../../components/entry/EntryPage';
 import { AddToRouteButton, DirectionsButton } from '../../components/entry/SiteActions';
 import { Fact } from '../../components/Fact';
+import { GpxButton, LineAccuracy, LineCoverage } from '../../components/map/AboutLine';
 import { MapPreview } from '../../components/map/MapPreview';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
@@ -68,11 +69,19 @@ export function TrailScreen({ route, navigation }: ScreenProps<'Trail'>): ReactN
         <Fact icon="map-marker-outline" label={t('guide.trail.start')} value={start.name} />
         <Fact icon="flag-checkered" label={t('guide.trail.end')} value={end.name} />
         {line ? (
-          <MapPreview
-            trail={line.segments}
-            label={t('guide.mapOf', { name: trail.names })}
-            onPress={openMap}
-          />
+          <>
+            <MapPreview
+              trail={line.segments}
+              label={t('guide.mapOf', { name: trail.names })}
+              onPress={openMap}
+            />
+            <LineAccuracy line={line} />
+            <LineCoverage trail={{ ...trail, line }} />
+            <Text variant="small" color="secondary">
+              {line.credit}
+            </Text>
+            <GpxButton trail={{ ...trail, line }} />
+          </>
         ) : (
           <Notice
             icon="map-marker-question-outline"
