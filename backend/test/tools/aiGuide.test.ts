@@ -10,12 +10,21 @@ const notesSent = () =>
 test.each([
   ['en', 'When is uchisar castle open?', /^places\/uchisar-castle/],
   ['en', 'Is Pigeon Valley a hard hike?', /^trails\/pigeon/],
+  ['en', 'What should I eat?', /^food\//],
+  ['en', 'Plan two days for me', /^plans\/two-days/],
+  ['ko', '괴레메에서 뭐 해요?', /^regions\/goreme/],
   ['en', 'What is testi kebab?', /^food\/testi/],
   ['en', 'How do I get here from Kayseri airport?', /^terminals\/kayseri/],
   ['tr', 'Derinkuyu’daki yeraltı şehrine giriş kaç para?', /^places\/derinkuyu/],
 ])('a question in %s is grounded in the right entry: %s', async (lang, message, id) => {
   await ask({ lang, message });
   expect(notesSent().slice(0, 3)).toContainEqual(expect.stringMatching(id));
+});
+
+test('a question about a kind of place finds such places in the visitor’s language', async () => {
+  await ask({ lang: 'tr', message: 'Gün batımını nereden izleyebilirim?' });
+  const kinds = guide.places.filter(({ id }) => notesSent().includes(`places/${id}`)).map(({ kind }) => kind);
+  expect(kinds).toContain('sunset');
 });
 
 test('a follow-up keeps its subject, and is answered in the language asked for', async () => {

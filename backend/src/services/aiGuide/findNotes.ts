@@ -9,7 +9,9 @@ const MAX_NOTES = 6;
 // With the rules and recent turns this fits a 4,096-token context, past which Ollama drops messages silently.
 const MAX_CHARACTERS = 5500;
 const STEM_LENGTH = 5;
-const EARLIER_QUESTION_WEIGHT = 0.3;
+const EARLIER_QUESTION_WEIGHT = 0.15;
+// A plan names all its stops, and would otherwise outrank them.
+const PLAN_WEIGHT = 0.4;
 const UNSPACED_SCRIPT = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}ー]+/gu;
 const QUESTION_WORDS = new Set(
   'about and any are best can does for from get good how near should tell that the there this what when where which who with you'.split(
@@ -30,7 +32,9 @@ function termsOf(text: string): string[] {
   const words = foldForSearch(text.replace(UNSPACED_SCRIPT, ' '))
     .split(' ')
     .filter((word) => word.length > 2 && !QUESTION_WORDS.has(word));
-  return [...pairs, ...words.map((word) => word.slice(0, STEM_LENGTH))];
+  const stems = words.map((word) => word.slice(0, STEM_LENGTH));
+  // Neighbours count as a term too: "gün batımı" is a sunset, and "gün" alone only a day.
+  return [...pairs, ...stems, ...stems.slice(1).map((stem, index) => `${stems[index]} ${stem}`)];
 }
 
 /** The model reads the English original; the question is looked up in the visitor's language too. */
@@ -60,6 +64,7 @@ export function findNotes(guide: Guide, { message, lang, turns }: GuideQuestion)
   const hits = search.search(`${message} ${turns.at(-1)?.message ?? ''}`, {
     boost: { title: 4, aliases: 2 },
     boostTerm: (term) => (asked.has(term) ? 1 : EARLIER_QUESTION_WEIGHT),
+    boostDocument: (id: string) => (id.startsWith('plans/') ? PLAN_WEIGHT : 1),
   });
   if (hits.length === 0) return [...notes.values()].slice(0, 1);
 

@@ -27,6 +27,13 @@ interface NamedEntry {
 
 const CARD_COLLECTIONS = ['regions', 'places', 'trails', 'food'] as const;
 
+/** What a question about a whole collection says, though its entries may not. */
+const TOPIC_WORDS: Partial<Record<keyof Guide, string>> = {
+  food: 'eat dish food speciality',
+  trails: 'hike hikes walk',
+  plans: 'itinerary plan',
+};
+
 /** Times that are not verified are withheld: a model that never sees them cannot pass them off as fact. */
 function hoursOf({ hours }: Place): string {
   if (hours.status !== 'verified') return `Opening hours: ${hours.status.toUpperCase()}.`;
@@ -62,7 +69,7 @@ function noteOf(collection: keyof Guide, entry: NamedEntry, facts: string[]): Gu
   return {
     id: `${collection}/${entry.id}`,
     title: hasOtherName ? `${entry.names} (${entry.nameLocal})` : entry.names,
-    aliases: entry.aliases?.join(' ') ?? '',
+    aliases: [...(entry.aliases ?? []), TOPIC_WORDS[collection]].join(' '),
     text: withDoubts([entry.description, ...facts], entry.doubts),
     card: cardCollection ? { collection: cardCollection, id: entry.id } : null,
   };
