@@ -1,4 +1,11 @@
-import type { ComponentProps, ComponentType, PropsWithChildren, ReactElement, ReactNode } from 'react';
+import {
+  useState,
+  type ComponentProps,
+  type ComponentType,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Platform, StyleSheet, View, type FlatListProps, type StyleProp, type ViewStyle } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -11,13 +18,20 @@ const DROP_SPRING = { energyThreshold: 0.001 };
 // The library's types leave out `children`.
 const Swipeable = SwipeRow as unknown as ComponentType<PropsWithChildren<ComponentProps<typeof SwipeRow>>>;
 
+export interface RowState {
+  /** Lifts the row. It belongs on the row's handle. */
+  drag: () => void;
+  isLifted: boolean;
+  /** A mouse ends a swipe with a click on the button that it began on, which the row should ignore. */
+  isSwiping: boolean;
+}
+
 interface Props extends Pick<
   FlatListProps<string>,
   'ListHeaderComponent' | 'ListEmptyComponent' | 'ListFooterComponent' | 'contentContainerStyle'
 > {
   ids: string[];
-  /** `drag` lifts the row, and belongs on its handle. */
-  renderRow: (id: string, drag: () => void, isLifted: boolean) => ReactNode;
+  renderRow: (id: string, state: RowState) => ReactNode;
   /** What a swipe uncovers. */
   behindRow: ReactElement;
   rowStyle: StyleProp<ViewStyle>;
@@ -25,6 +39,36 @@ interface Props extends Pick<
   onLift: () => void;
   onReorder: (ids: string[]) => void;
   onRemove: (id: string) => void;
+}
+
+interface RowProps extends Pick<Props, 'behindRow' | 'direction'> {
+  onSwipe: () => void;
+  children: (isSwiping: boolean) => ReactNode;
+}
+
+function SwipeToRemove({ behindRow, direction, onSwipe, children }: RowProps): ReactNode {
+  const [isSwiping, setIsSwiping] = useState(false);
+  const isMirrored = direction === 'rtl';
+  return (
+    <Swipeable
+      disableLeftSwipe={isMirrored}
+      disableRightSwipe={!isMirrored}
+      disableHiddenLayoutCalculation
+      closeOnRowPress={false}
+      directionalDistanceChangeThreshold={16}
+      useNativeDriver={Platform.OS !== 'web'}
+      swipeGestureBegan={() => setIsSwiping(true)}
+      swipeGestureEnded={(_, { gestureState: { dx, dy } }) => {
+        if ((isMirrored ? dx : -dx) > Math.max(REMOVING_DISTANCE, Math.abs(dy))) onSwipe();
+      }}
+      restSpeedThreshold={100}
+      restDisplacementThreshold={4}
+      onRowDidClose={() => setIsSwiping(false)}
+    >
+      {behindRow}
+      <View>{children(isSwiping)}</View>
+    </Swipeable>
+  );
 }
 
 /** Rows that are dragged to reorder and swiped to remove. It imports nothing of the app, so it can load apart. */
@@ -39,7 +83,6 @@ export function SortableList({
   onRemove,
   ...list
 }: Props): ReactNode {
-  const isMirrored = direction === 'rtl';
   return (
     <GestureHandlerRootView style={styles.fill}>
       <DraggableFlatList
@@ -54,21 +97,13 @@ export function SortableList({
         onDragEnd={({ data, from, to }) => from !== to && onReorder(data)}
         renderItem={({ item: id, drag, isActive }) => (
           <View style={rowStyle}>
-            <Swipeable
-              disableLeftSwipe={isMirrored}
-              disableRightSwipe={!isMirrored}
-              disableHiddenLayoutCalculation
-              closeOnRowPress={false}
-              directionalDistanceChangeThreshold={16}
-              useNativeDriver={Platform.OS !== 'web'}
-              swipeGestureEnded={(_, { gestureState: { dx, dy } }) => {
-                if (!isActive && (isMirrored ? dx : -dx) > Math.max(REMOVING_DISTANCE, Math.abs(dy)))
-                  onRemove(id);
-              }}
+            <SwipeToRemove
+              behindRow={behindRow}
+              direction={direction}
+              onSwipe={() => !isActive && onRemove(id)}
             >
-              {behindRow}
-              <View>{renderRow(id, drag, isActive)}</View>
-            </Swipeable>
+              {(isSwiping) => renderRow(id, { drag, isLifted: isActive, isSwiping })}
+            </SwipeToRemove>
           </View>
         )}
       />

@@ -14,6 +14,7 @@ export function DayMapPreview({ title, day }: { title: string; day: DaySchedule 
   return (
     <MapPreview
       joinPins
+      height={280}
       pins={stops}
       label={t('guide.showOnMap')}
       onPress={() => navigation.navigate('FullMap', { kind: 'stops', title, stops })}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../components/Button';
 import { Field } from '../components/Field';
+import { MapPicker } from '../components/map/MapPicker';
 import { Notice } from '../components/Notice';
 import { useGuide } from '../guide/useGuide';
 import { useGuideSearch } from '../guide/useGuideSearch';
@@ -42,7 +43,9 @@ export function PointPicker({
         autoCorrect={false}
         onChangeText={lookUp}
       />
-      <View style={styles.map}></View>
+      <View style={styles.map}>
+        <MapPicker key={jumps} initial={point} onChange={(moved) => setView({ point: moved, jumps })} />
+      </View>
       {position.status === 'fresh' && isInGuideArea(position.fix) && (
         <Button icon="crosshairs-gps" label={t('planner.point.here')} onPress={() => jumpTo(position.fix)} />
       )}

@@ -10,6 +10,7 @@ import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/Toast';
 import { SortableList } from '../../gestures';
+import type { RowState } from '../../gestures/SortableList';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useSheet } from '../../hooks/useSheet';
 import { useLanguage } from '../../i18n/useLanguage';
@@ -63,12 +64,16 @@ export function DayEditor({
       (current) => putStop(current, stop, dayIndex, position),
     );
   };
-  const strip = (leg: Leg | null | undefined): ReactNode =>
+  const strip = (leg: Leg | null | undefined, isSwiping = false): ReactNode =>
     leg && (
-      <LegStrip leg={leg} onPress={() => legSheet.show(leg)} onDirections={() => directions.show(leg)} />
+      <LegStrip
+        leg={leg}
+        onPress={() => isSwiping || legSheet.show(leg)}
+        onDirections={() => isSwiping || directions.show(leg)}
+      />
     );
 
-  const renderStop = (id: string, drag: () => void, isLifted: boolean): ReactNode => {
+  const renderStop = (id: string, { drag, isLifted, isSwiping }: RowState): ReactNode => {
     const index = ids.indexOf(id);
     const [visit, next] = [visits[index], visits[index + 1]];
     return (
@@ -79,8 +84,8 @@ export function DayEditor({
           freeAfter={next?.freeMinutes ?? 0}
           isLifted={isLifted}
           onDrag={drag}
-          onOptions={() => stopSheet.show(visit)}
-          onMinutes={() => minutesSheet.show(visit)}
+          onOptions={() => isSwiping || stopSheet.show(visit)}
+          onMinutes={() => isSwiping || minutesSheet.show(visit)}
         >
           {strip(next?.legIn)}
         </StopCard>

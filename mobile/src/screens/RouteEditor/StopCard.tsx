@@ -31,7 +31,8 @@ function captionOf({ stop, name, nameLocal, trailEnds }: TimedVisit, t: TFunctio
   if (stop.kind === 'booking')
     return dotted(t('planner.stop.bookedFor', { time: stop.time }), stop.reference);
   if (stop.kind === 'pin') return t('planner.kind.pin');
-  if (trailEnds) return t('planner.fromTo', trailEnds);
+  if (trailEnds)
+    return `${t('guide.trail.start')}: ${trailEnds.from}\n${t('guide.trail.end')}: ${trailEnds.to}`;
   return nameLocal === name ? null : nameLocal;
 }
 

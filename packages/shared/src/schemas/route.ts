@@ -102,8 +102,8 @@ export const routeSchema = z.object({
   id: z.uuid(),
   name: ownNameSchema,
   startDate: z.nullable(plainDateSchema.check(z.regex(/^20/))),
-  createdAt: z.iso.datetime(),
-  updatedAt: z.iso.datetime(),
+  createdAt: z.iso.datetime({ offset: true }),
+  updatedAt: z.iso.datetime({ offset: true }),
   sourcePlanId: z.nullable(slugSchema),
   days: z.array(routeDaySchema).check(z.minLength(1), z.maxLength(MAX_DAYS)),
 });
