@@ -1,90 +1,7 @@
-import { CHALK, CLAY, GOLD, LEAD, OCHRE, PINK, SAND, TEAL, TUFF, WOOD } from '../palette';
-import { at, part, type Part, type Stage } from '../stage';
-import { arch, box, cycle, dashes, dot, fill, line, pointedArch, repeat } from '../svg';
-
-/** Dressed stone under a cornice, centred on x and standing on y. */
-const wall = (s: Stage, x: number, y: number, width: number, height: number, color: string): string =>
-  box(x - width / 2, y - height, width, height, s.gradient([s.lit(color), s.lit(color), s.halfLit(color)])) +
-  repeat(Math.floor((width * height) / 9000) * 4, () =>
-    fill(
-      `M${x - width / 2 + s.between(0, width - 22)} ${y - 12 * Math.ceil(s.between(0.1, height / 12 - 1))}h22v10h-22Z`,
-      s.shade(color),
-      0.22,
-    ),
-  ) +
-  box(x - width / 2, y - height, width, 8, s.shade(color)) +
-  box(x - width / 2 - 4, y - height - 5, width + 8, 8, s.lit(CHALK));
-
-const windows = (s: Stage, y: number, count: number, gap: number, size: number): string =>
-  repeat(count, (i) => {
-    const x = (i - (count - 1) / 2) * gap;
-    return (
-      fill(arch(x, y + 3, size * 1.4, size * 2.05), s.halfLit(TUFF)) +
-      fill(arch(x, y, size, size * 1.7), s.window(TUFF))
-    );
-  });
-
-const door = (s: Stage, width: number, color: string): string =>
-  fill(arch(0, 0, width * 1.5, width * 1.8), s.lit(CHALK)) +
-  dashes(arch(0, 0, width * 1.26, width * 1.68), s.halfLit(CLAY), width * 0.16, '7 7') +
-  fill(arch(0, 0, width, width * 1.54), s.halfLit(color)) +
-  line(`M0 0V${-width * 1.5}`, s.dark(color), 2);
-
-const dome = (color: string): Part =>
-  part((s) => [
-    line('M0-84V-116', s.lit(GOLD), 4),
-    dot(0, -100, 6, s.lit(GOLD)),
-    fill('M-100 0C-96-116 96-116 100 0Z', s.rounded(color)),
-    line('M-60 0Q-54-66 0-87 54-66 60 0M-20 0Q-20-60 0-87 20-60 20 0', s.shade(color), 2, 0.6),
-  ]);
-
-const house = (color = TUFF): Part =>
-  part((s) => [
-    box(38, -70, 24, 100, s.shade(color)),
-    wall(s, 0, 30, 80, 102, color),
-    s.between(0, 1) < 0.25
-      ? fill('M-47-74-26-96H44L68-72Z', s.lit(CLAY)) + fill('M44-96 68-72H40Z', s.shade(CLAY))
-      : '',
-    windows(s, -36, Math.round(s.between(2, 3)), 24, 12),
-    windows(s, 4, Math.round(s.between(1, 2)), 34, 16),
-  ]);
-
-/** Terraces of houses that widen downhill from the origin. */
-export const town =
-  (terraces: number, topCount: number): Part =>
-  (s) =>
-    repeat(terraces, (level) =>
-      repeat(topCount + level * 2, (i) =>
-        s.draw(
-          at(
-            ((topCount + level * 2 - 1) / 2 - i) * 104 + s.jitter(24),
-            level * 62 + s.jitter(18),
-            s.between(0.88, 1.15),
-            house(cycle([TUFF, CHALK, OCHRE, CHALK, PINK, TUFF, CHALK], i + level * 3)),
-          ),
-        ),
-      ),
-    );
-
-export const mansion = (color = TUFF, paint = TEAL): Part =>
-  part((s) => [
-    box(168, -246, 44, 246, s.shade(color)),
-    wall(s, 0, 0, 340, 250, color),
-    fill('M-188-254-130-296H160L228-250Z', s.halfLit(CLAY)),
-    dashes('M-170-122H170', s.shade(color), 10, '9 7'),
-    windows(s, -152, 2, 244, 34),
-    windows(s, -36, 2, 220, 32),
-    repeat(4, (i) => fill(`M${i * 44 - 76}-130h20v14l-10 16-10-16Z`, s.shade(color))),
-    box(78, -250, 14, 122, s.shade(color)),
-    wall(s, 0, -128, 160, 130, CHALK),
-    fill('M-92-262 0-318 92-262Z', s.lit(CHALK)),
-    line('M-94-262 0-318 94-262', s.lit(CLAY), 8),
-    dot(0, -283, 11, s.halfLit(paint)),
-    windows(s, -164, 3, 48, 30),
-    dashes('M-78-148H80', s.halfLit(paint), 30, '4 7'),
-    line('M-80-164H80M-80-132H80', s.halfLit(paint), 4),
-    door(s, 58, paint),
-  ]);
+import { CHALK, CLAY, GOLD, LEAD, OCHRE, SAND, TEAL, TUFF, WOOD } from '../palette';
+import { at, part, type Part } from '../stage';
+import { arch, box, dashes, fill, line, pointedArch, repeat } from '../svg';
+import { column, dome, door, wall, windows } from './masonry';
 
 export const minaret: Part = part((s) => [
   box(-14, -300, 28, 300, s.rounded(CHALK)),
@@ -192,13 +109,6 @@ export const carvedFront = (color = TUFF): Part =>
     fill(arch(3, 0, 56, 86), s.window(color)),
     windows(s, -18, 2, 176, 28),
   ]);
-
-export const column: Part = part((s) => [
-  box(-20, -230, 40, 230, s.rounded(CHALK)),
-  line('M-9-220V-14M4-220V-14', s.shade(CHALK), 2, 0.5),
-  fill('M-36-262h72v12L22-226H-22L-36-250Z', s.rounded(TUFF)),
-  box(-31, -14, 62, 16, s.rounded(TUFF), 3),
-]);
 
 export const rockTomb: Part = part((s) => [
   box(-140, -236, 280, 240, s.shade(TUFF), 12),

@@ -1,7 +1,7 @@
 import { CHALK, CREAM, GOLD, LAPIS, OCHRE, PINK, RUST, TUFF } from '../palette';
 import { at, part, type Part } from '../stage';
 import { arch, around, box, cycle, dashes, dot, fill, line, move, oval, repeat, ring } from '../svg';
-import { rosette } from './props';
+import { rosette } from './crafts';
 
 export const RED_OCHRE = '#b8432c';
 export const GREEN_EARTH = '#4f8468';

@@ -17,7 +17,11 @@ export const pulse = (color: string, length = 14): string =>
   morsel(ring(0, 0, length, 13), color, 'M-7-4q3-4 8-3');
 export const grain = (color: string): string => oval(0, 0, 7, 4, color);
 
-export const meat = cube('#87432a') + line('M-6-2 14 2M-8 10l20 4', '#5c2818', 4);
+export const meat =
+  morsel('M-26-8Q-24-26-4-24 22-30 27-8 32 16 10 24-30 30-26-8Z', '#9c4e2a', 'M-16-8q2-9 12-8') +
+  fill('M27-8Q32 16 10 24-14 28-22 14 14 18 27-8', '#6b2e18') +
+  line('M-6 0l16-5', '#6b2e18', 3);
+
 export const tomato = morsel('M-30-8H30Q26 24 0 24T-30-8Z', '#ee4428', 'M-16 2Q0 18 16 2');
 export const pepper = morsel('M-36 6Q-4-26 38-4L32 10Q0-4-28 18Z', '#5da03a', 'M-22 4Q0-10 22-4');
 export const garlic = morsel('M-18 8Q-14-18 20-14 14 18-18 8Z', '#fbe9c0', 'M-8 0 6-8');
@@ -63,7 +67,7 @@ export const pumpkinWedge =
   morsel('M-100 30Q-84-52 0-54T100 30L54 40Q40-2 0-2T-54 40Z', '#f07f12', 'M-76 4Q-56-38-6-40') +
   line('M-60-10-40-36-22-8 0-40 20-8 42-34 60 0', '#f3dcae', 6);
 export const diamondPastry =
-  morsel('M0-180 52-100 0-14-52-100Z', '#b86a28', 'M-36-102-2-156') +
+  morsel('M0-180 52-100 0-14-52-100Z', '#e8a850', 'M-36-102-2-156') +
   line('M-22-78 28-118M-12-58 34-98', '#85441a', 3) +
   move(0, -112, 0.75, walnut);
 export const stuffedFig =
@@ -125,5 +129,10 @@ export const flutedPudding =
     morsel('M0-40Q-50-130-26-160 0-180 26-160 50-130 0-40Z', '#7a3a1e', 'M-14-146q-6 20 2 44'),
   ) +
   dot(0, 0, 66, '#4d2010') +
-  dot(0, 0, 52, '#f3b93a') +
-  line('M-34-10q6-22 28-26', CREAM, 5);
+  move(0, 0, 1.3, cube('#fbe08a'), 20);
+
+export const jellySlice =
+  morsel('M0-52 54 0V8L0 60-54 8V0Z', '#6f2414', 'M0 0') +
+  fill('M0-52 54 0 0 48-54 0Z', '#b04e1e') +
+  line('M-36-2-2-36', '#eea060', 5) +
+  around(5, (i) => dot(4, 6 + i * 4, 1.8, CREAM));

@@ -1,6 +1,6 @@
 import { CHALK, CREAM, GRASS, LEAD, OCHRE, SAND, SNOW } from '../palette';
 import { blend, far, part, type Part, type Stage } from '../stage';
-import { curve, dashes, fill, line, oval, type Point, repeat } from '../svg';
+import { box, curve, dashes, fill, line, oval, type Point, repeat } from '../svg';
 
 function rolling(s: Stage, y: number, swell: number): string {
   const points = Array.from({ length: 8 }, (_, i): Point => [i * 150 - 75, y + s.jitter(swell)]);
@@ -112,3 +112,8 @@ export const furrows =
   (y: number): Part =>
   (s) =>
     repeat(17, (i) => fill(`M${i * 56} ${y}L${i * 130 - 610} 600h40Z`, s.shade(OCHRE), 0.4));
+
+export const mist =
+  (y: number): Part =>
+  (s) =>
+    box(0, y, 900, 90, s.gradient([s.light.sun, s.light.sun], 'down', [0, 0.6]));

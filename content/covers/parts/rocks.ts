@@ -59,7 +59,7 @@ export const rock = (outline: string, width: number, height: number, color = TUF
   });
 
 export const cap: Part = part((s) => [
-  oval(2, 7, 23, 10, s.dark(TUFF), 0.35),
+  oval(0, 7, 18, 9, s.dark(TUFF), 0.35),
   fill('M-42-2Q-34-22-12-46-3-58 6-48 30-24 43 0 4 13-42-2', s.lit(BASALT)),
   fill('M0-53Q26-30 43 0 24 6 6 6L12-18Z', s.shade(BASALT)),
   line('M-33-9Q-24-26-10-42', s.lit(TUFF), 2.5, 0.4),

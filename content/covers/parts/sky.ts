@@ -29,8 +29,8 @@ export const moon = (x: number, y: number): Part =>
 export const clouds: Part = (s) =>
   repeat(3, (i) =>
     move(
-      110 + i * 340 + s.jitter(60),
-      (i === 1 ? 95 : 175) + s.jitter(40),
+      (i === 1 ? 660 : 130 + i * 350) + s.jitter(40),
+      (i === 1 ? 150 : 225) + s.jitter(24),
       s.between(0.7, 1.2) * (i % 2 ? -1 : 1),
       fill(
         'M-130 0q8-20 40-18 6-30 42-26 22-36 60-16 22 10 26 32 34-10 48 14 34-2 44 14Z',

@@ -1,7 +1,7 @@
-import { CREAM, GOLD, RUST, SNOW, WOOD } from '../palette';
+import { CLAY, CREAM, GOLD, ORANGE, RUST, SNOW, WOOD } from '../palette';
 import { at, blend, type Layer, part, type Part } from '../stage';
 import { arch, around, box, dashes, dot, fill, line, move, oval, repeat, ring } from '../svg';
-import { kilim, vessel } from './props';
+import { kilim } from './crafts';
 import { chimney } from './rocks';
 
 const SHADOW = '#2a1310';
@@ -27,7 +27,7 @@ export const sideboard = (wall: string): Part =>
   ]);
 
 /** Puts dishes seen from above in the middle of the picture. */
-export const served = (...layers: Layer[]): Part => at(452, 314, 1, ...layers);
+export const served = (...layers: Layer[]): Part => at(452, 322, 1, ...layers);
 
 export const plate = (rim: string): string =>
   dot(12, 16, 244, SHADOW, 0.25) +
@@ -125,22 +125,38 @@ export const tumbler = (drink: string): string =>
 
 /** The clay jug of testi kebabı, its neck struck off. */
 export const crackedJug = (...stew: Layer[]): Part =>
-  part((s) => {
-    const crack = 'L-66-138-48-116-28-130-8-110 14-128 36-112 52-130 66-138H120';
-    const jug = vessel('jug')(s);
-    return [
-      oval(0, -134, 62, 18, '#8f2412'),
-      at(-26, -136, 0.2, ...stew),
-      at(26, -136, 0.2, ...stew),
-      at(0, -144, 0.2, ...stew),
-      s.clip(`M-120-138${crack}V20H-120Z`, jug),
-      move(
-        -18,
-        34,
-        0.8,
-        s.clip('M-62-138-48-122-28-134-8-120 14-132 36-122 60-138 34-200V-230H-62Z', jug) +
-          oval(0, -220, 38, 15, '#f2cf8f'),
-        62,
-      ),
-    ];
-  });
+  part((s) => [
+    oval(6, 0, 56, 8, SHADOW, 0.3),
+    oval(0, -134, 50, 14, '#6f2412'),
+    at(-20, -134, 0.19, ...stew),
+    at(20, -134, 0.19, ...stew),
+    at(0, -142, 0.19, ...stew),
+    fill(
+      'M-34 0C-84-44-88-104-50-136L-38-118-24-128-8-110 10-126 28-114 50-136C88-104 84-44 34 0Q0 7-34 0Z',
+      s.rounded(CLAY),
+    ),
+    fill(
+      'M-34 0Q-62-24-70-58 0-34 70-58 62-24 34 0 0 7-34 0Z',
+      s.gradient([SHADOW, SHADOW], 'down', [0, 0.55]),
+    ),
+    line('M-50-136-38-118-24-128-8-110 10-126 28-114 50-136', '#f6b888', 2.5),
+    line('M-8-108l4 12-6 9', s.dark(CLAY), 1.2),
+    line('M-72-84q72 22 144 0', CREAM, 2.5, 0.8),
+    dashes('M-71-73q71 22 142 0', CREAM, 3, '3 5'),
+    move(
+      72,
+      -12,
+      0.9,
+      fill('M-34 0-22 8-10 0 4 9 18 0 34 4Q10-20 22-56H-22Q-10-20-34 0Z', s.rounded(CLAY)) +
+        oval(0, -57, 27, 11, '#f2cf8f'),
+      66,
+    ),
+    at(-72, -4, 0.14, ...stew),
+  ]);
+
+const TONGUE =
+  'M40 0C190 0 214-90 186-150 184-120 172-112 166-112 190-190 160-240 128-270 140-200 40-160 40 0Z';
+
+export const flames = [1, -1]
+  .map((side) => move(0, 0, side, fill(TONGUE, ORANGE) + move(0, 0, 0.8, fill(TONGUE, GOLD))))
+  .join('');

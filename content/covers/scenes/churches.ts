@@ -14,8 +14,9 @@ import {
   SAND,
   TUFF,
 } from '../palette';
-import { basilica, carvedFront, town } from '../parts/buildings';
-import { caveFloor, caveMouth, caveWall, nave, niche, sunbeam, tunnel } from '../parts/caves';
+import { basilica, carvedFront } from '../parts/buildings';
+import { caveFloor, caveMouth, caveWall, niche, sunbeam, tunnel } from '../parts/caves';
+import { rosette } from '../parts/crafts';
 import {
   angel,
   apostle,
@@ -29,9 +30,11 @@ import {
   RED_OCHRE,
   saint,
 } from '../parts/frescoes';
+import { town } from '../parts/houses';
+import { nave } from '../parts/interiors';
 import { ground, horizon, verge } from '../parts/land';
 import { grapes, poplar, tree, vineLeaf } from '../parts/plants';
-import { lantern, rosette, stairs } from '../parts/props';
+import { lantern, stairs } from '../parts/props';
 import { cliff, cone, dovecote, folds, rock, row } from '../parts/rocks';
 import { clouds, dove, moon, streaks, sun } from '../parts/sky';
 import { at, far, scene, type Scenes } from '../stage';
@@ -42,7 +45,7 @@ export const CHURCHES: Scenes = {
     'lamp',
     caveWall('#27305c'),
     ...[90, 810].flatMap((x) => [at(x, 130, 0.8, medallion(GREEN_EARTH)), at(x, 480, 0.8, medallion(OCHRE))]),
-    at(452, 312, 0.95, paintedDome('#1b2f66', apostle, 14)),
+    at(452, 324, 0.95, paintedDome('#1b2f66', apostle, 14)),
   ),
   'tokali-church': scene(
     'lamp',

@@ -1,22 +1,35 @@
 import type { Scene, Scenes } from '../stage';
 import { CHURCHES } from './churches';
-import { DISHES } from './dishes';
-import { GENERAL, PLANS, TOURS } from './general';
-import { MONUMENTS, UNDERGROUND } from './monuments';
-import { REGIONS } from './regions';
-import { ROCKS_AND_VALLEYS } from './rocksAndValleys';
+import { DRINKS } from './drinks';
+import { HEROES } from './heroes';
+import { MAINS } from './mains';
+import { MONUMENTS } from './monuments';
+import { MUSEUMS } from './museums';
+import { PLANS } from './plans';
+import { ROCKS } from './rocks';
+import { SNACKS } from './snacks';
+import { SWEETS } from './sweets';
+import { TOURS } from './tours';
+import { TOWNS } from './towns';
 import { TRAILS } from './trails';
+import { TRANSPORT } from './transport';
+import { UNDERGROUND } from './underground';
+import { VALLEYS } from './valleys';
 import { VIEWPOINTS } from './viewpoints';
+import { VILLAGES } from './villages';
 
 const named = (prefix: string, scenes: Scenes): [string, Scene][] =>
   Object.entries(scenes).map(([id, drawing]) => [prefix + id, drawing]);
 
 export const SCENES = new Map([
-  ...named('', GENERAL),
-  ...named('regions-', REGIONS),
-  ...named('places-', { ...ROCKS_AND_VALLEYS, ...CHURCHES, ...MONUMENTS, ...UNDERGROUND, ...VIEWPOINTS }),
+  ...named('', HEROES),
+  ...named('regions-', { ...TOWNS, ...VILLAGES }),
+  ...[ROCKS, VALLEYS, CHURCHES, MONUMENTS, MUSEUMS, UNDERGROUND, VIEWPOINTS].flatMap((family) =>
+    named('places-', family),
+  ),
   ...named('trails-', TRAILS),
-  ...named('food-', DISHES),
+  ...named('food-', { ...MAINS, ...SNACKS, ...SWEETS, ...DRINKS }),
   ...named('plans-', PLANS),
   ...named('tours-', TOURS),
+  ...named('transport-', TRANSPORT),
 ]);

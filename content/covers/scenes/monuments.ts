@@ -1,42 +1,13 @@
-import {
-  BASALT,
-  CHALK,
-  CLAY,
-  GOLD,
-  GRASS,
-  LAPIS,
-  LEAD,
-  OCHRE,
-  PINK,
-  PLUM,
-  RED,
-  RUST,
-  SAND,
-  SNOW,
-  TEAL,
-  TUFF,
-  WOOD,
-} from '../palette';
-import { bridge, caravanserai, column, lodgeArcade, mansion, mosque, tomb, town } from '../parts/buildings';
-import {
-  caveFloor,
-  caveMouth,
-  caveWall,
-  mosaicFloor,
-  niche,
-  stoneDoor,
-  sunbeam,
-  tunnel,
-} from '../parts/caves';
-import { clothDoll } from '../parts/figures';
-import { apse, GREEN_EARTH, RED_OCHRE } from '../parts/frescoes';
-import { footpath, ground, horizon, verge, water } from '../parts/land';
-import { bush, poplar, rose, tree } from '../parts/plants';
-import { hairLocks, kilim, lantern, plinth, ringJug, rosette, stairs, vessel } from '../parts/props';
+import { GRASS, LAPIS, PINK, SAND } from '../palette';
+import { bridge, caravanserai, mosque } from '../parts/buildings';
+import { mansion, town } from '../parts/houses';
+import { mosaicFloor } from '../parts/interiors';
+import { footpath, ground, horizon, verge } from '../parts/land';
+import { column } from '../parts/masonry';
+import { bush, poplar, tree } from '../parts/plants';
 import { cliff, row } from '../parts/rocks';
-import { clouds, dove, moon, sun } from '../parts/sky';
+import { clouds, moon, sun } from '../parts/sky';
 import { at, far, scene, type Scenes } from '../stage';
-import { move, ring } from '../svg';
 
 export const MONUMENTS: Scenes = {
   sobesos: scene(
@@ -80,107 +51,5 @@ export const MONUMENTS: Scenes = {
     at(130, 345, 0.66, mansion()),
     at(770, 345, 0.62, mansion(PINK, LAPIS)),
     row(630, 0.8, 6, tree()),
-  ),
-  'nevsehir-museum': scene(
-    'lamp',
-    caveWall('#2f8088'),
-    move(190, 260, 1, kilim(RED, GOLD), 90),
-    caveFloor(510, WOOD),
-    at(720, 540, 1.4, column),
-    at(450, 430, 1.35, plinth(130), vessel('jug', OCHRE, RED_OCHRE)),
-  ),
-  'guray-museum': scene(
-    'lamp',
-    caveWall(TUFF),
-    at(220, 300, 0.9, niche(vessel('jar', TEAL))),
-    at(680, 300, 0.9, niche(vessel('jug', LAPIS))),
-    at(220, 410, 0.6, rosette(SNOW, LAPIS, RED)),
-    at(680, 410, 0.6, rosette(SNOW, TEAL, RED)),
-    caveFloor(510),
-    at(450, 490, 1.12, plinth(110), ringJug),
-    caveMouth(),
-  ),
-  'avanos-hair-museum': scene('lamp', caveWall(PINK), hairLocks, caveMouth(CLAY)),
-  'cappadocia-art-history-museum': scene(
-    'lamp',
-    caveWall('#b8506a'),
-    apse('#3a2450'),
-    caveFloor(520, WOOD),
-    at(200, 550, 1, clothDoll(GOLD, TEAL)),
-    at(700, 550, 1, clothDoll(LAPIS, RED)),
-    at(450, 560, 1.4, clothDoll(TEAL, RED)),
-  ),
-  'haci-bektas-veli-museum': scene(
-    'morning',
-    clouds,
-    ground(470, GRASS),
-    row(480, 1.4, 6, tree()),
-    at(450, 500, 0.9, lodgeArcade),
-    at(450, 510, 1.3, tomb),
-    water(ring(450, 566, 190, 28)),
-    row(570, 0.8, 4, rose, 20, 240),
-    row(570, 0.8, 4, rose, 660, 880),
-    at(630, 190, -0.8, dove),
-  ),
-  'hacibektas-archaeology-museum': scene(
-    'lamp',
-    caveWall('#40558f'),
-    caveFloor(520, BASALT),
-    at(220, 470, 0.8, plinth(170), vessel('jug', BASALT)),
-    at(690, 470, 0.8, plinth(170), vessel('jug', SAND, RED_OCHRE)),
-    at(452, 440, 1.4, plinth(120), vessel('jar')),
-  ),
-};
-
-export const UNDERGROUND: Scenes = {
-  'derinkuyu-underground-city': scene(
-    'lamp',
-    caveWall('#e8a45c'),
-    caveFloor(510),
-    at(370, 520, 1.1, tunnel(OCHRE)),
-    at(560, 540, 1.08, stoneDoor),
-    caveMouth(CLAY),
-  ),
-  'kaymakli-underground-city': scene(
-    'lamp',
-    caveWall(RUST),
-    caveFloor(500),
-    at(220, 506, 0.55, tunnel(RUST)),
-    at(680, 506, -0.55, tunnel(RUST)),
-    at(450, 500, 0.72, tunnel(RUST)),
-    at(330, 250, 0.36, tunnel(RUST)),
-    at(570, 250, -0.36, tunnel(RUST)),
-    at(320, 570, 0.7, vessel('jar')),
-    at(590, 570, 0.6, vessel('jug')),
-    caveMouth(PLUM),
-  ),
-  'ozkonak-underground-city': scene(
-    'lamp',
-    caveWall('#5f8fe0'),
-    caveFloor(510, LEAD),
-    at(650, 514, 0.8, tunnel(LEAD)),
-    at(430, 545, 1.35, stoneDoor),
-    sunbeam,
-    caveMouth('#56608c'),
-  ),
-  'mazi-underground-city': scene(
-    'lamp',
-    caveWall(CHALK),
-    caveFloor(520),
-    at(450, 410, 0.85, tunnel(SAND, '#c9efff')),
-    at(450, 410, 2, stairs(6)),
-    at(210, 420, 0.8, niche()),
-    at(700, 550, 0.7, stoneDoor),
-    at(290, 220, 1, lantern),
-  ),
-  'tatlarin-underground-city': scene(
-    'lamp',
-    caveWall(OCHRE),
-    ...[270, 450, 630].map((x) => at(x, 320, 1, niche(vessel('jug', SAND, RED_OCHRE)))),
-    caveFloor(480),
-    at(280, 550, 0.95, vessel('jar')),
-    at(630, 550, 0.9, vessel('jar')),
-    at(452, 580, 1.3, vessel('jar')),
-    caveMouth(GREEN_EARTH),
   ),
 };

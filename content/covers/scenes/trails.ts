@@ -60,7 +60,8 @@ export const TRAILS: Scenes = {
     at(610, 510, 1.45, pillar()),
     at(190, 560, 1.7, pillar()),
     at(790, 570, 1.5, pillar()),
-    at(450, 565, 1.05, walker(RED)),
+    at(500, 530, 0.55, walker(LAPIS, RED)),
+    at(430, 560, 0.7, walker(RED)),
     flowers(550, GOLD),
   ),
   pigeon: scene(
@@ -74,7 +75,7 @@ export const TRAILS: Scenes = {
     at(130, 430, 1.1, dovecote),
     ground(570, GRASS),
     at(760, 570, 1.7, tree()),
-    at(420, 565, 1, walker(LAPIS, RED)),
+    at(470, 530, -0.66, walker(LAPIS, RED)),
     at(610, 230, 1, dove),
     at(320, 190, 0.7, dove),
   ),
@@ -109,7 +110,7 @@ export const TRAILS: Scenes = {
     row(520, 1.7, 4, poplar(AUTUMN), 0, 350),
     row(520, 1.7, 4, poplar(ORANGE), 580, 900),
     at(100, 640, 2, tree(RED)),
-    at(450, 565, 1.1, walker(TEAL, CREAM)),
+    at(465, 555, -0.85, walker(TEAL, RED)),
     verge,
   ),
   swords: scene(

@@ -15,12 +15,14 @@ import {
   TUFF,
   WOOD,
 } from '../palette';
-import { basilica, cupola, tomb, town } from '../parts/buildings';
+import { basilica, cupola, tomb } from '../parts/buildings';
+import { kilim } from '../parts/crafts';
 import { couple, rider, walker } from '../parts/figures';
-import { ground, horizon, lake, verge, volcano } from '../parts/land';
+import { town } from '../parts/houses';
+import { footpath, ground, horizon, lake, verge, volcano } from '../parts/land';
 import { flag, uchisarRock } from '../parts/landmarks';
 import { tree } from '../parts/plants';
-import { eyeBead, heartFrame, kilim, ribbon, teaGlass, wishTree } from '../parts/props';
+import { eyeBead, heartFrame, ribbon, teaGlass, wishTree } from '../parts/props';
 import { cliff, cone, folds, pillar, rock, row } from '../parts/rocks';
 import { balloon, birds, clouds, dove, fleet, specks, streaks, sun } from '../parts/sky';
 import { quad } from '../parts/vehicles';
@@ -67,7 +69,7 @@ export const VIEWPOINTS: Scenes = {
     'golden',
     at(450, 330, 1, volcano),
     horizon(340),
-    fleet(6, 100, 240),
+    fleet(4, 120, 200),
     far(0.25, ground(400), row(450, 0.45, 14, cone())),
     at(630, 150, 0.55, balloon(TEAL, CREAM)),
     box(0, 470, 900, 130, WOOD),
@@ -130,13 +132,18 @@ export const VIEWPOINTS: Scenes = {
   'uchisar-castle-summit': scene(
     'sunrise',
     streaks,
-    at(540, 370, 1.15, volcano),
-    horizon(400),
-    far(0.4, ground(460), row(510, 0.35, 18, cone())),
-    at(380, 640, 1.2, rock('M-300 0-200-130-130-150-100-190H90L130-130 200-110 290 0Z', 520, 190, TUFF, 9)),
-    at(290, 414, 3.2, flag),
-    at(462, 414, 0.7, walker(TEAL, RED)),
-    birds(700, 160),
+    at(640, 360, 0.85, volcano),
+    horizon(390),
+    far(0.6, ground(460), row(510, 0.3, 14, cone(TUFF, 0))),
+    birds(700, 150),
+    at(
+      380,
+      640,
+      1.2,
+      rock('M-300 0-200-130-130-150-100-190H90L130-130 200-110 290 0Z', 520, 190, '#eea860', 9),
+    ),
+    at(290, 414, 3.4, flag),
+    at(466, 414, 0.7, walker(TEAL, RED)),
   ),
   'temenni-hill': scene(
     'dawn',
@@ -169,21 +176,27 @@ export const VIEWPOINTS: Scenes = {
   ),
   'rose-valley-atv': scene(
     'sunset',
-    sun(600, 190),
-    horizon(280),
-    far(0.25, folds(280, 1, PINK)),
-    ground(480, PINK),
-    far(0.2, at(190, 500, 0.6, quad(GOLD, RED))),
-    at(480, 555, 1.25, quad(TEAL, CREAM)),
+    streaks,
+    sun(452, 290, 100),
+    horizon(380),
+    far(0.4, folds(390, 0.7, PINK)),
+    ground(490, PINK, 6),
+    at(570, 530, 0.72, quad(RED, TEAL)),
+    at(340, 524, 0.66, quad(TEAL, CREAM)),
+    at(120, 518, 0.58, quad(GOLD, RED)),
     verge,
   ),
   'love-valley-atv': scene(
     'sunrise',
     sun(240, 260),
     horizon(390),
-    far(0.15, ground(460), row(490, 1.2, 7, pillar(TUFF))),
-    ground(500),
-    at(450, 560, 1.2, quad(LAPIS, RED)),
+    far(0.35, ground(450), row(470, 0.7, 9, pillar(TUFF))),
+    ground(490, GRASS),
+    footpath(480),
+    at(130, 540, 1.3, pillar(TUFF)),
+    at(750, 540, 1.3, pillar(TUFF)),
+    at(600, 540, 1.55, pillar(TUFF)),
+    at(410, 565, 0.9, quad(LAPIS, RED)),
     verge,
   ),
 };

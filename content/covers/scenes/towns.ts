@@ -1,16 +1,11 @@
 import {
   AUTUMN,
-  BLOSSOM,
-  CHALK,
   CLAY,
   GOLD,
   GRASS,
-  LAPIS,
   LEAF,
   OCHRE,
   ORANGE,
-  PINK,
-  PLUM,
   RED,
   RUST,
   SAND,
@@ -19,31 +14,20 @@ import {
   TUFF,
   WOOD,
 } from '../palette';
-import {
-  basilica,
-  bridge,
-  carvedFront,
-  column,
-  fortress,
-  mansion,
-  minaret,
-  mosque,
-  rockTomb,
-  tomb,
-  town,
-} from '../parts/buildings';
+import { basilica, bridge, carvedFront, fortress, minaret, mosque, tomb } from '../parts/buildings';
 import { niche, stoneDoor, tunnel } from '../parts/caves';
-import { clothDoll } from '../parts/figures';
+import { vessel } from '../parts/crafts';
+import { town } from '../parts/houses';
 import { furrows, ground, horizon, lake, stream, verge, volcano } from '../parts/land';
 import { flag, ortahisarRock, uchisarRock } from '../parts/landmarks';
-import { bush, flowers, grapes, poplar, rose, tree, vineLeaf } from '../parts/plants';
-import { pavilion, vessel, well } from '../parts/props';
-import { chimney, cliff, cone, folds, rock, row } from '../parts/rocks';
+import { bush, grapes, poplar, rose, tree, vineLeaf } from '../parts/plants';
+import { well } from '../parts/props';
+import { chimney, cliff, cone, rock, row } from '../parts/rocks';
 import { birds, clouds, dove, moon, snowfall, streaks, sun } from '../parts/sky';
 import { at, far, scene, type Scenes } from '../stage';
 import { line } from '../svg';
 
-export const REGIONS: Scenes = {
+export const TOWNS: Scenes = {
   goreme: scene(
     'dusk',
     moon(610, 130),
@@ -70,14 +54,14 @@ export const REGIONS: Scenes = {
     'morning',
     clouds,
     horizon(360),
-    far(0.2, at(560, 480, 0.85, cliff(TUFF, 14))),
+    at(540, 480, 0.85, cliff(OCHRE, 14)),
     ground(470),
-    at(420, 400, 0.72, town(3, 5)),
+    at(420, 410, 0.74, town(3, 5)),
     ground(560, GRASS),
     row(600, 1, 9, bush()),
-    line('M900 70Q700 150 470 60', WOOD, 9),
-    row(130, 0.9, 5, vineLeaf, 500, 900),
-    at(610, 160, 1.7, grapes()),
+    line('M900 100Q700 180 470 60', WOOD, 9),
+    row(160, 0.9, 5, vineLeaf, 500, 900),
+    at(600, 180, 1.8, grapes()),
   ),
   avanos: scene(
     'sunrise',
@@ -105,31 +89,9 @@ export const REGIONS: Scenes = {
     at(150, 620, 1.4, tree(LEAF, GOLD)),
     at(760, 620, 1.3, tree(LEAF, ORANGE)),
   ),
-  cavusin: scene(
-    'noon',
-    clouds,
-    horizon(390),
-    at(660, 500, 1, cliff(TUFF, 26)),
-    ground(490),
-    at(400, 510, 0.7, town(2, 6)),
-    at(590, 560, 0.85, minaret),
-    row(600, 0.9, 3, poplar(), 680, 900),
-    verge,
-  ),
-  mustafapasa: scene(
-    'golden',
-    clouds,
-    horizon(380),
-    far(0.3, at(450, 420, 0.85, town(2, 10))),
-    ground(520, SAND, 4),
-    at(440, 535, 1.2, mansion(TUFF, LAPIS)),
-    at(140, 570, 1.6, tree(BLOSSOM)),
-    at(770, 570, 1.4, poplar()),
-    row(570, 0.6, 5, bush(), 200, 720),
-  ),
   nevsehir: scene(
     'night',
-    moon(290, 140),
+    moon(190, 170),
     horizon(400),
     at(450, 520, 1, rock('M-460 0Q-260-90-170-230H170Q260-90 460 0Z', 800, 230, SAND)),
     at(450, 296, 0.62, at(0, -110, 2, flag), fortress),
@@ -184,15 +146,6 @@ export const REGIONS: Scenes = {
     at(690, 570, 1.1, poplar(AUTUMN)),
     verge,
   ),
-  belisirma: scene(
-    'golden',
-    far(0.35, ground(380), at(360, 420, 0.9, cliff()), at(580, 420, -0.9, cliff())),
-    row(430, 1.2, 9, tree()),
-    lake(430),
-    at(450, 510, 1.4, pavilion),
-    at(70, 620, 2.3, tree()),
-    at(850, 620, 2.2, poplar()),
-  ),
   guzelyurt: scene(
     'winter',
     at(450, 350, 1.25, volcano),
@@ -203,16 +156,6 @@ export const REGIONS: Scenes = {
     row(610, 0.9, 2, poplar(SNOW), 0, 220),
     row(610, 0.9, 2, poplar(SNOW), 700, 900),
     snowfall,
-  ),
-  soganli: scene(
-    'morning',
-    clouds,
-    horizon(320),
-    far(0.3, ground(410, GRASS), row(440, 0.9, 6, cone())),
-    ground(490, GRASS),
-    at(360, 550, 1.4, clothDoll(RED, LAPIS)),
-    at(566, 556, 1.2, clothDoll(TEAL, PLUM)),
-    flowers(540, GOLD),
   ),
   gulsehir: scene(
     'rose',
@@ -248,54 +191,6 @@ export const REGIONS: Scenes = {
     at(440, 560, 1, rock('M-250 0Q-200-230 0-240T250 0Z', 460, 240)),
     at(430, 560, 0.56, tunnel(TUFF)),
     at(170, 500, 1.3, tree()),
-    verge,
-  ),
-  ibrahimpasa: scene(
-    'dawn',
-    streaks,
-    sun(680, 300),
-    horizon(380),
-    far(0.3, folds(440, 0.7, TUFF)),
-    at(620, 640, 0.7, cliff(TUFF, 10)),
-    at(130, 640, 0.7, cliff()),
-    at(330, 290, 0.76, town(3, 2)),
-    at(450, 390, 0.55, mansion(CHALK)),
-    at(760, 600, 0.6, bridge),
-    verge,
-  ),
-  sahinefendi: scene(
-    'sunrise',
-    sun(660, 270),
-    horizon(330),
-    far(0.3, ground(400), row(420, 0.75, 8, cone())),
-    ground(450, GRASS),
-    furrows(470),
-    at(370, 550, 1.35, column),
-    at(520, 550, 1.35, column),
-    at(445, 200, 1, rock('M-136 0V-38H96L132-18 124 0Z', 270, 38, CHALK)),
-    at(630, 570, 0.6, vessel('jar')),
-    flowers(540, RED),
-  ),
-  cemil: scene(
-    'morning',
-    clouds,
-    horizon(370),
-    ground(470, GRASS),
-    at(450, 560, 1, rock('M-330 0-250-150H240L340 0Z', 620, 150, TUFF, 5)),
-    at(450, 414, 0.95, basilica(PINK)),
-    at(170, 540, 0.8, town(2, 2)),
-    at(720, 590, 1.5, tree(BLOSSOM)),
-    verge,
-  ),
-  mazi: scene(
-    'sunset',
-    sun(790, 300),
-    horizon(400),
-    at(740, 560, 1.25, cliff()),
-    at(440, 430, 1.15, rockTomb),
-    at(140, 330, 0.55, rockTomb),
-    ground(540, GRASS),
-    row(600, 0.8, 6, tree()),
     verge,
   ),
   tatlarin: scene(

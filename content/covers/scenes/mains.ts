@@ -1,0 +1,147 @@
+import { CLAY, LAPIS, LEAF, PLUM, RED, TEAL, WOOD } from '../palette';
+import { chilliSaucer, herbs, yoghurtSaucer } from '../parts/garnishes';
+import {
+  apricot,
+  cube,
+  drizzle,
+  dumpling,
+  garlic,
+  grain,
+  lemon,
+  meat,
+  meatball,
+  parsley,
+  pepper,
+  pulse,
+  roundLoaf,
+  stuffedQuince,
+  tomato,
+  vineRoll,
+} from '../parts/ingredients';
+import {
+  bowl,
+  COPPER,
+  crackedJug,
+  flames,
+  heap,
+  IRON,
+  pan,
+  plate,
+  saucer,
+  served,
+  sideboard,
+  spoon,
+  steam,
+  tablecloth,
+  woodenTable,
+} from '../parts/tableware';
+import { at, scene, type Scenes } from '../stage';
+import { around, dot, move, oval } from '../svg';
+
+export const MAINS: Scenes = {
+  'testi-kebabi': scene(
+    'lamp',
+    sideboard('#1f6670'),
+    oval(462, 534, 290, 46, '#8f4a24'),
+    oval(462, 526, 290, 44, '#f0b070'),
+    oval(462, 526, 260, 33, COPPER),
+    at(436, 520, 1, flames),
+    at(436, 526, 2, crackedJug(heap(9, 110, 2.5, meat, tomato, meat, pepper))),
+    at(436, 190, 0.85, steam),
+  ),
+  'kayseri-mantisi': scene(
+    'lamp',
+    tablecloth('#c8473a'),
+    spoon,
+    chilliSaucer,
+    served(
+      bowl(LAPIS, '#e58a3a'),
+      heap(64, 168, 0.9, dumpling),
+      heap(9, 60, 1, dot(0, 0, 48, '#fffdf6')),
+      at(0, 0, 0.8, drizzle('#dd4a1a')),
+      heap(30, 90, 0.5, grain(LEAF)),
+    ),
+  ),
+  'nevsehir-tavasi': scene(
+    'lamp',
+    woodenTable('#dba86a', TEAL),
+    served(pan(IRON, '#b8421c'), heap(46, 160, 1.1, meat, pepper, meat, tomato, meat, garlic, pepper)),
+  ),
+  agpakla: scene(
+    'lamp',
+    tablecloth('#3f8a78'),
+    spoon,
+    chilliSaucer,
+    served(
+      bowl(CLAY, '#dd6226'),
+      heap(80, 166, 0.95, pulse('#fdeccb', 21)),
+      heap(5, 120, 1.2, meat),
+      parsley,
+    ),
+  ),
+  'nohutlu-yahni': scene(
+    'lamp',
+    tablecloth('#34508f'),
+    at(90, 130, 0.9, roundLoaf),
+    spoon,
+    served(pan(COPPER, '#b83a1a'), heap(100, 168, 0.95, pulse('#eebc62')), heap(7, 130, 1.4, meat), herbs),
+  ),
+  'kayisi-yahnisi': scene(
+    'lamp',
+    woodenTable('#f0d9b0', RED),
+    saucer(790, 460, WOOD, heap(5, 110, 2.4, apricot)),
+    served(bowl(TEAL, '#8a3f1a'), heap(24, 150, 1.25, apricot, meat), parsley),
+  ),
+  'ayva-dolmasi': scene(
+    'lamp',
+    tablecloth(PLUM),
+    spoon,
+    served(
+      plate(TEAL),
+      dot(0, 0, 170, '#e08a3a', 0.6),
+      at(0, -96, 1, stuffedQuince),
+      at(-90, 56, 1, stuffedQuince),
+      at(92, 56, 1, stuffedQuince),
+    ),
+  ),
+  gendime: scene(
+    'lamp',
+    woodenTable('#6f4530', LAPIS),
+    yoghurtSaucer,
+    served(
+      bowl(LEAF, '#dd8f3a'),
+      heap(90, 174, 1.3, grain('#c46c24')),
+      heap(130, 170, 1.3, grain('#f8d48a')),
+      at(0, 0, 1.3, cube('#ffe98f')),
+      heap(3, 130, 1.2, parsley),
+    ),
+  ),
+  sizgit: scene(
+    'lamp',
+    tablecloth('#e3a72f'),
+    chilliSaucer,
+    served(pan(COPPER, '#c98a3a'), heap(50, 160, 1.1, meat, cube('#a55a32')), heap(4, 90, 1.1, parsley)),
+  ),
+  'urgup-koftesi': scene(
+    'lamp',
+    tablecloth(TEAL),
+    yoghurtSaucer,
+    served(
+      plate(RED),
+      at(96, 60, 1, heap(8, 66, 1.4, tomato, pepper)),
+      at(-36, -22, 1, heap(7, 124, 1.05, meatball)),
+      at(20, 140, 1, heap(4, 30, 1.2, parsley)),
+    ),
+  ),
+  'yaprak-sarmasi': scene(
+    'lamp',
+    tablecloth('#e5805a'),
+    yoghurtSaucer,
+    served(
+      plate(LAPIS),
+      around(15, () => move(122, 0, 0.92, vineRoll)),
+      at(0, 0, 1.2, lemon),
+    ),
+    at(110, 480, 1.3, lemon),
+  ),
+};
