@@ -121,7 +121,9 @@ test('a click on the map moves the pin, and restoring the earlier edition moves 
   office,
   adminUrl,
 }) => {
+  const tile = office.waitForResponse(/\/tiles\/15\//);
   await office.goto(adminUrl + CASTLE);
+  expect((await tile).headers()['content-type']).toBe('image/png');
   const latitude = office.getByLabel('Latitude');
   const before = await latitude.inputValue();
   await office.getByRole('img', { name: 'Map of the position' }).click({ position: { x: 200, y: 50 } });

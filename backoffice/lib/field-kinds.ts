@@ -28,18 +28,16 @@ const REFERENCES: Record<string, EditableCollection[] | undefined> = {
 };
 
 function optionsOf(schema: Schema): string[] | undefined {
-  return schema instanceof z.ZodMiniEnum
-    ? Object.values((schema as z.ZodMiniEnum).def.entries).map(String)
-    : undefined;
+  return schema instanceof z.ZodMiniEnum ? Object.values(schema.def.entries).map(String) : undefined;
 }
 
 function controlFor(schema: Schema, path: FieldPath): Control {
   if (schema === textSchema) return { kind: 'text' };
   if (schema === pictureSchema) return { kind: 'picture' };
   if (schema === trailLineSchema) return { kind: 'line' };
-  if (schema instanceof z.ZodMiniObject) return { kind: 'group', shape: schema.shape as Shape };
+  if (schema instanceof z.ZodMiniObject) return { kind: 'group', shape: schema.shape };
   if (schema instanceof z.ZodMiniArray) {
-    const item = (schema as z.ZodMiniArray).def.element;
+    const item = schema.def.element;
     const options = optionsOf(item);
     return options ? { kind: 'choices', options } : { kind: 'list', item };
   }
@@ -60,7 +58,7 @@ function controlFor(schema: Schema, path: FieldPath): Control {
 /** Which control edits a schema. A field added to the guide's schemas appears in its form through this. */
 export function fieldKind(schema: Schema, path: FieldPath): FieldKind {
   return schema instanceof z.ZodMiniNullable
-    ? { ...controlFor((schema as z.ZodMiniNullable).def.innerType, path), optional: true }
+    ? { ...controlFor(schema.def.innerType, path), optional: true }
     : { ...controlFor(schema, path), optional: false };
 }
 

@@ -5,6 +5,7 @@ import { sampleOffers } from '../../../dev/seed/sampleOffers';
 import { importContent } from '../../src/services/editing/importContent';
 import { saveOffers } from '../../src/services/editing/offers';
 import { currentGuide, editionGuide } from '../../src/services/editions';
+import { recordRead } from '../../src/services/providerReads';
 import { startTestBackend, type TestBackend } from '../support';
 import { openDesk, refusalOf, type Desk } from './desk';
 
@@ -156,4 +157,15 @@ test('the to-do list holds unverified hours, facts near twelve months and old pr
   backend.clock.advance(DAY_MS);
   expect(await taskOf(MUSEUM, 'ageing')).toBe('Hours last checked on 2026-07-09.');
   expect(await taskOf('sample-balloon-budget', 'price')).toBe('The price was confirmed 31 days ago.');
+});
+
+test('the to-do list says whether the flag reader is waiting, working, late or failing', async () => {
+  const state = async () => (await aylin.get<Todo>('/todo')).flagReader.state;
+  expect(await state()).toBe('waiting');
+  await recordRead(backend.context, 'slotAuthority', () => Promise.resolve());
+  expect(await state()).toBe('working');
+  backend.clock.advance(DAY_MS);
+  expect(await state()).toBe('late');
+  await recordRead(backend.context, 'slotAuthority', () => Promise.reject(new Error('No flags on the page')));
+  expect(await state()).toBe('failing');
 });

@@ -47,8 +47,7 @@ export interface EntryEditor extends EntryFormState {
 }
 
 function withId(entry: Entry): Entry {
-  const name = entryTitle(entry) || [entry.fromRegionId, entry.toRegionId].filter(Boolean).join(' to ');
-  return entry.id ? entry : { ...entry, id: toSlug(name) };
+  return entry.id ? entry : { ...entry, id: toSlug(entryTitle({ ...entry, id: '' })) };
 }
 
 export function useEntryEditor(collection: EditableCollection, opened: Draft | undefined): EntryEditor {

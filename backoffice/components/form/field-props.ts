@@ -30,7 +30,7 @@ export const EntryFormContext = createContext<EntryFormState>({
 });
 
 export function errorAt(errors: FieldErrors, path: FieldPath): string | undefined {
-  const error = get(errors, path.join('.')) as FieldError | undefined;
+  const error = get<FieldErrors>(errors, path.join('.')) as FieldError | undefined;
   return error?.root?.message ?? error?.message;
 }
 

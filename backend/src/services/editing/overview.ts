@@ -8,7 +8,7 @@ import type { EditableCollection, Entry, EntrySummary, Todo } from '@periyol/sha
 import { COLLECTION_NAMES } from '@periyol/shared/schemas/guide';
 import type { Context } from '../../core/context';
 import { currentGuide } from '../editions';
-import { providerReads } from '../providerReads';
+import { lastRead } from '../providerReads';
 import { readRows } from './draftRows';
 import { entryTasks } from './entryTasks';
 import { byId } from './mergeGuides';
@@ -47,7 +47,7 @@ export async function summarizeEntries(
 }
 
 async function flagReaderHealth({ db, clock, providers }: Context): Promise<Todo['flagReader']> {
-  const read = (await providerReads(db)).find(({ provider }) => provider === 'slotAuthority');
+  const read = await lastRead(db, 'slotAuthority');
   const facts = { readAt: read?.succeededAt?.toISOString() ?? null, failure: read?.failure ?? null };
   if (!providers.slotAuthority) return { ...facts, state: 'off' };
   if (read?.failedAt) return { ...facts, state: 'failing' };

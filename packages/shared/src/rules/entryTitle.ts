@@ -2,11 +2,13 @@ import type { Entry } from '../schemas/editing';
 import { isRecord } from './fieldChanges';
 import { foldForSearch } from './foldForSearch';
 
-/** What editors call an entry: its English name, or its id in words when it has none. */
+/** What editors call an entry: its English name, a transport link's two ends, or its id in words. */
 export function entryTitle(entry: Entry): string {
   const name = entry.names ?? entry.title ?? entry.translations ?? entry.turkish;
   const title = isRecord(name) ? name.en : name;
-  return typeof title === 'string' ? title : inWords(entry.id);
+  if (typeof title === 'string') return title;
+  const ends = [entry.fromRegionId, entry.toRegionId].filter((end) => typeof end === 'string');
+  return ends.map(inWords).join(' to ') || inWords(entry.id);
 }
 
 /** `rock-church` and `lastEntry` become "Rock church" and "Last entry". */
