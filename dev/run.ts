@@ -8,6 +8,7 @@ import { buildBackOffice } from './backOffice';
 import { developmentDatabaseUrl, ensureDatabase } from './database';
 import { repositoryPath, startMetro } from './expo';
 import { copyOcrFiles } from './ocrFiles';
+import { TEST_EDITOR } from './seed/testEditor';
 import { startBackend } from './server/startBackend';
 import { prepareTiles } from './tiles';
 
@@ -55,7 +56,9 @@ for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => p
 const context = await startBackendOrExplain();
 console.log(`\n  App          ${appUrl}`);
 if (context) {
-  console.log(`  API          ${apiUrl}/health\n  Back office  ${apiUrl}/admin/\n`);
+  console.log(
+    `  API          ${apiUrl}/health\n  Back office  ${apiUrl}/admin/  (${TEST_EDITOR.email}, password ${TEST_EDITOR.password})\n`,
+  );
   for (const task of [addMapToPack(context), buildBackOffice()]) {
     task.catch((error: unknown) => console.error(explainError(error)));
   }

@@ -28,6 +28,8 @@ export function addPanelRoutes(app: Api, { standIns, moveClock, refresh }: Lever
     { schema: { hide: true, body: z.partialRecord(nameSchema, z.enum(FAULTS)) } },
     ({ body }) => {
       for (const name of nameSchema.options) standIns[name].fault = body[name] ?? standIns[name].fault;
+      // Not awaited, since a provider that was just told to be slow would hold up the panel.
+      refresh().catch(console.error);
       return Object.fromEntries(nameSchema.options.map((name) => [name, standIns[name].fault]));
     },
   );

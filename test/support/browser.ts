@@ -10,6 +10,8 @@ const MAC_APPS = ['Chromium', 'Google Chrome'].map(
 export const PHONE = {
   viewport: { width: 390, height: 844 },
   hasTouch: true,
+  // Chromium treats a page that started with the network cut as public, and would keep it from loopback.
+  permissions: ['local-network-access'],
   locale: 'en-GB',
   timezoneId: 'Europe/Istanbul',
 } satisfies BrowserContextOptions;

@@ -2,12 +2,13 @@ import type { ListedEntry } from '@periyol/shared/rules/guideListing';
 import type { SearchNames } from '@periyol/shared/rules/guideSearch';
 import type { Language } from '@periyol/shared/rules/languages';
 import type { LocalGuide } from '@periyol/shared/rules/localize';
+import { pictureKey, type PictureSize } from '@periyol/shared/rules/packLayout';
 import type { Picture } from '@periyol/shared/schemas/basics';
 import { covers } from '../generated/covers';
 import { guides, listings } from '../generated/guide';
 import { loadOnce, loadOncePer } from '../loading/arrivals';
 
-export type PictureSize = 'full' | 'thumb';
+export type { PictureSize };
 
 /** One edition of the guide. Each loader returns the same promise every time. */
 export interface GuideSource {
@@ -22,5 +23,5 @@ export const bundledGuide: GuideSource = {
   listing: loadOncePer(async (language) => (await listings[language]?.())?.default as ListedEntry[]),
   guide: loadOncePer(async (language) => (await guides[language]?.())?.default as LocalGuide),
   searchNames: loadOnce(async () => (await import('../generated/guide/searchNames.json')).default),
-  picture: (picture, size) => (picture.kind === 'illustration' ? covers[picture.id]?.[size] : undefined),
+  picture: (picture, size) => covers[pictureKey(picture)]?.[size],
 };

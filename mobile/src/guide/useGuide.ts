@@ -1,17 +1,23 @@
 import type { ListedEntry } from '@periyol/shared/rules/guideListing';
 import type { Language } from '@periyol/shared/rules/languages';
 import type { LocalGuide } from '@periyol/shared/rules/localize';
+import { useStore } from 'zustand';
 import { useLanguage } from '../i18n/useLanguage';
 import { useLoaded } from '../loading/arrivals';
+import { installedPackOf } from '../pack/installedPack';
+import { useServices } from '../services/context';
 import type { Services } from '../services/createServices';
 import { bundledGuide, type GuideSource } from './bundledGuide';
 
+/** The installed edition if it is later than the one in the app, and otherwise the app's own. */
 export function useGuideSource(): GuideSource {
-  return bundledGuide;
+  return useStore(installedPackOf(useServices()).state, (pack) => pack?.guide ?? bundledGuide);
 }
 
-export function loadListing(_services: Services, language: Language): Promise<ListedEntry[]> {
-  return bundledGuide.listing(language);
+export async function loadListing(services: Services, language: Language): Promise<ListedEntry[]> {
+  const { state, loaded } = installedPackOf(services);
+  await loaded;
+  return (state.getState()?.guide ?? bundledGuide).listing(language);
 }
 
 /** The whole guide in the visitor's language. Suspends until it has loaded. */

@@ -1,8 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { setImmediate } from 'node:timers/promises';
+import { listGuide } from '@periyol/shared/rules/guideListing';
+import { collectSearchNames } from '@periyol/shared/rules/guideSearch';
 import { LANGUAGES } from '@periyol/shared/rules/languages';
 import { localizeGuide } from '@periyol/shared/rules/localize';
-import { guideFileName, pictureFileName, type PackPartName } from '@periyol/shared/rules/packLayout';
+import { pictureFileName, pictureKey, TEXT_FILES, type PackPartName } from '@periyol/shared/rules/packLayout';
 import type { Picture } from '@periyol/shared/schemas/basics';
 import type { Guide } from '@periyol/shared/schemas/guide';
 import type { PackPart } from '@periyol/shared/schemas/pack';
@@ -11,15 +14,22 @@ import { listTileFiles } from '@periyol/tiles/tileFolder';
 import type { Database } from '../../core/database';
 import { ServiceError } from '../../core/errors';
 import { getBlob, putBlob } from '../blobs';
-import { describePart, PART_CONTENT_TYPE, zipFiles, type ArchiveFiles } from './archive';
+import { buildPart, PART_CONTENT_TYPE, type ArchiveFiles } from './archive';
 
-function textFiles(guide: Guide): ArchiveFiles {
-  return new Map(
-    LANGUAGES.map((language) => [
-      guideFileName(language),
-      Buffer.from(JSON.stringify(localizeGuide(guide, language))),
-    ]),
-  );
+/** The text in the forms that the app bundles, so that a phone neither checks nor reshapes it. */
+async function textFiles(guide: Guide, pictures: Picture[]): Promise<ArchiveFiles> {
+  const files: ArchiveFiles = new Map();
+  const add = (name: string, value: unknown): unknown => files.set(name, Buffer.from(JSON.stringify(value)));
+  add(TEXT_FILES.searchNames, collectSearchNames(guide));
+  add(TEXT_FILES.pictureKeys, pictures.map(pictureKey));
+  for (const language of LANGUAGES) {
+    const local = localizeGuide(guide, language);
+    add(TEXT_FILES.guide(language), local);
+    add(TEXT_FILES.listing(language), listGuide(local));
+    // Lets visitors' requests through.
+    await setImmediate();
+  }
+  return files;
 }
 
 async function illustrationFiles(pictures: Picture[]): Promise<ArchiveFiles> {
@@ -51,9 +61,9 @@ async function storePart(
   files: ArchiveFiles,
 ): Promise<PackPart | undefined> {
   if (files.size === 0) return undefined;
-  const archive = zipFiles(files);
+  const { part, archive } = buildPart(name, files);
   await putBlob(db, archive, PART_CONTENT_TYPE);
-  return describePart(name, archive);
+  return part;
 }
 
 export async function storeGuideParts(db: Database, guide: Guide): Promise<PackPart[]> {
@@ -61,7 +71,7 @@ export async function storeGuideParts(db: Database, guide: Guide): Promise<PackP
     .flat()
     .flatMap((entry) => ('picture' in entry ? entry.picture : []));
   const parts = [
-    await storePart(db, 'text', textFiles(guide)),
+    await storePart(db, 'text', await textFiles(guide, pictures)),
     await storePart(db, 'illustrations', await illustrationFiles(pictures)),
     await storePart(db, 'photos', await photoFiles(db, pictures)),
   ];

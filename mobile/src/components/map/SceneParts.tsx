@@ -17,7 +17,7 @@ import { storedCover, tileName, tilePath } from '@periyol/shared/rules/tileIndex
 import type { Segment } from '@periyol/shared/schemas/trail';
 import valleyPaths from '../../generated/valleyPaths.json';
 import { useGuide } from '../../guide/useGuide';
-import { usePackTiles } from './usePackTiles';
+import { usePackTiles } from '../../pack/usePackTiles';
 import { useTheme } from '../../theme/useTheme';
 import { Lettering } from './Lettering';
 import { touchesTile } from './lineShapes';

@@ -5,7 +5,7 @@ import { toWorld, type Size } from '@periyol/shared/rules/mercator';
 import { isStaleFix, type Fix } from '@periyol/shared/rules/positionFix';
 import { pointsOf } from '@periyol/shared/rules/trailLine';
 import type { Segment } from '@periyol/shared/schemas/trail';
-import { usePackTiles } from './usePackTiles';
+import { usePackTiles } from '../../pack/usePackTiles';
 import { useServices } from '../../services/context';
 import { arrangePins } from './arrangePins';
 import { frame } from './framing';

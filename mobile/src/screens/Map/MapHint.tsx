@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Notice } from '../../components/Notice';
 import type { Position } from '../../hooks/usePosition';
-import { usePackTiles } from '../../components/map/usePackTiles';
+import { usePackTiles } from '../../pack/usePackTiles';
 import { PositionNotice } from './PositionNotice';
 import { useStyles } from './styles';
 

@@ -21,7 +21,7 @@ export interface Transport {
 
 export interface FileSlice {
   start: number;
-  bytes: Uint8Array;
+  bytes: Uint8Array<ArrayBuffer>;
 }
 
 function parseJson(text: string): unknown {

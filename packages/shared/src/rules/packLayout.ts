@@ -14,10 +14,18 @@ export function findPart(parts: readonly PackPart[], name: PackPartName): PackPa
   return parts.find((part) => part.name === name);
 }
 
-export function guideFileName(language: Language): string {
-  return `${language}.json`;
+/** The files of the text part. */
+export const TEXT_FILES = {
+  guide: (language: Language): string => `${language}.json`,
+  listing: (language: Language): string => `${language}-listing.json`,
+  searchNames: 'searchNames.json',
+  pictureKeys: 'pictureKeys.json',
+};
+
+export function pictureKey(picture: Picture): string {
+  return picture.kind === 'photo' ? picture.hash : picture.id;
 }
 
 export function pictureFileName(picture: Picture, size: PictureSize): string {
-  return `${picture.kind === 'photo' ? picture.hash : picture.id}.${size}.webp`;
+  return `${pictureKey(picture)}.${size}.webp`;
 }

@@ -7,6 +7,8 @@ const packPartSchema = z
     name: slugSchema,
     hash: sha256Schema,
     sizeBytes: z.int().check(z.positive()),
+    /** The room that its files take on a phone's disk. */
+    unpackedBytes: z.int().check(z.nonnegative()),
     chunkBytes: z.int().check(z.positive()),
     chunkHashes: z.array(sha256Schema),
   })
