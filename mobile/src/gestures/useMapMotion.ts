@@ -1,5 +1,14 @@
 import { useMemo } from 'react';
-import { cancelAnimation, clamp, Easing, useAnimatedReaction, useSharedValue, withDecay, withTiming, type SharedValue } from 'react-native-reanimated';
+import {
+  cancelAnimation,
+  clamp,
+  Easing,
+  useAnimatedReaction,
+  useSharedValue,
+  withDecay,
+  withTiming,
+  type SharedValue,
+} from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { GUIDE_AREA } from '@periyol/shared/rules/geo';
 import { TILE_POINTS, toWorld, type Camera, type Offset } from '@periyol/shared/rules/mercator';
@@ -17,13 +26,13 @@ export type SharedViewpoint = Record<keyof Viewpoint, SharedValue<number>>;
 /** The camera of a moving map. It lives on the UI thread, and every method is a worklet. */
 export interface MapMotion {
   view: SharedViewpoint;
-  now(): Viewpoint;
+  now: () => Viewpoint;
   /** Where the camera is heading, so that two quick presses of a zoom button make two whole steps. */
-  goal(): Viewpoint;
-  jumpTo(view: Viewpoint): void;
-  glideTo(view: Viewpoint): void;
-  coast(pointsPerSecond: Offset): void;
-  rest(): void;
+  goal: () => Viewpoint;
+  jumpTo: (view: Viewpoint) => void;
+  glideTo: (view: Viewpoint) => void;
+  coast: (pointsPerSecond: Offset) => void;
+  rest: () => void;
 }
 
 /** The view after the ground is dragged by some points. */
@@ -49,7 +58,11 @@ function withinRegion({ x, y, zoom }: Viewpoint): Viewpoint {
   };
 }
 
-function createMotion(view: SharedViewpoint, heading: SharedValue<Viewpoint | null>, report: (view: Viewpoint) => void): MapMotion {
+function createMotion(
+  view: SharedViewpoint,
+  heading: SharedValue<Viewpoint | null>,
+  report: (view: Viewpoint) => void,
+): MapMotion {
   const { x, y, zoom } = view;
   const now = (): Viewpoint => {
     'worklet';
@@ -80,8 +93,12 @@ function createMotion(view: SharedViewpoint, heading: SharedValue<Viewpoint | nu
   const glideTo = (wanted: Viewpoint): void => {
     'worklet';
     const [from, next] = [now(), withinRegion(wanted)];
-    const points = Math.hypot(next.x - from.x, next.y - from.y) * TILE_POINTS * 2 ** Math.min(from.zoom, next.zoom);
-    const timing = { duration: points > LONGEST_GLIDE_POINTS ? 0 : GLIDE_MS, easing: Easing.out(Easing.cubic) };
+    const points =
+      Math.hypot(next.x - from.x, next.y - from.y) * TILE_POINTS * 2 ** Math.min(from.zoom, next.zoom);
+    const timing = {
+      duration: points > LONGEST_GLIDE_POINTS ? 0 : GLIDE_MS,
+      easing: Easing.out(Easing.cubic),
+    };
     x.set(withTiming(next.x, timing, arrive));
     y.set(withTiming(next.y, timing, arrive));
     zoom.set(withTiming(next.zoom, timing, arrive));

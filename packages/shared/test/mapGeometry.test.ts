@@ -42,10 +42,14 @@ describe('Web Mercator', () => {
   it('covers the whole screen with tiles', () => {
     fc.assert(
       fc.property(camera, (view) => {
-        const seen = (from: number, side: number, room: number) => Math.min(from + side, room) - Math.max(from, 0);
+        const seen = (from: number, side: number, room: number) =>
+          Math.min(from + side, room) - Math.max(from, 0);
         const area = tilesInView(view, SCREEN)
           .map((tile) => tileOnScreen(tile, view, SCREEN))
-          .reduce((sum, { x, y, side }) => sum + seen(x, side, SCREEN.width) * seen(y, side, SCREEN.height), 0);
+          .reduce(
+            (sum, { x, y, side }) => sum + seen(x, side, SCREEN.width) * seen(y, side, SCREEN.height),
+            0,
+          );
         expect(area).toBeCloseTo(SCREEN.width * SCREEN.height, 1);
       }),
       SEEDED,
@@ -67,7 +71,10 @@ describe('Web Mercator', () => {
 });
 
 it('stands the closest stored parent in for a missing tile, underneath the others', () => {
-  const [parent, child] = [{ z: 13, x: 100, y: 50 }, { z: 15, x: 401, y: 203 }];
+  const [parent, child] = [
+    { z: 13, x: 100, y: 50 },
+    { z: 15, x: 401, y: 203 },
+  ];
   const wanted = [child, { z: 15, x: 402, y: 203 }, { z: 15, x: 403, y: 200 }, { z: 15, x: 404, y: 200 }];
   expect(storedCover(indexTiles([child, parent]), wanted)).toEqual([parent, child]);
 });
@@ -79,7 +86,11 @@ describe('pins', () => {
         const clusters = clusterPins(pins, view.zoom);
         expect(clusters.flat()).toHaveLength(pins.length);
         const spots = clusters.map(([first]) => toScreen(first, view, SCREEN));
-        const gaps = spots.flatMap((one, index) => spots.slice(0, index).map((other) => Math.max(Math.abs(one.x - other.x), Math.abs(one.y - other.y))));
+        const gaps = spots.flatMap((one, index) =>
+          spots
+            .slice(0, index)
+            .map((other) => Math.max(Math.abs(one.x - other.x), Math.abs(one.y - other.y))),
+        );
         expect(Math.min(...gaps)).toBeGreaterThan(PIN_SPACING - 0.01);
       }),
       SEEDED,
@@ -88,17 +99,24 @@ describe('pins', () => {
 
   it("step off a town's name from afar, and stand exactly from close up", () => {
     expect(clearTownNames([GOREME], [GOREME], 11)[0]?.lat).toBeGreaterThan(GOREME.lat);
-    expect(clearTownNames([GOREME], [GOREME], 13)).toEqual([GOREME]);
+    expect(clearTownNames([GOREME], [GOREME], 14)).toEqual([GOREME]);
   });
 
   it('carry a name only where it covers no other pin', () => {
-    const [upper, lower] = [{ ...GOREME, caption: 'Upper' }, { lat: GOREME.lat - 0.0015, lon: GOREME.lon, caption: 'Lower' }];
+    const [upper, lower] = [
+      { ...GOREME, caption: 'Upper' },
+      { lat: GOREME.lat - 0.0015, lon: GOREME.lon, caption: 'Lower' },
+    ];
     expect(pinsWithRoom([upper, lower], [], 15)).toEqual([lower]);
     expect(pinsWithRoom([upper, lower], [], 17)).toEqual([upper, lower]);
   });
 
   it('show on any layer that the place is good for', () => {
     const castle = { kind: 'sight' as const, alsoGoodFor: ['sunset' as const] };
-    expect([shownKind(castle, ['sunset', 'sights']), shownKind(castle, ['sunset']), shownKind(castle, ['atv'])]).toEqual(['sight', 'sunset', undefined]);
+    expect([
+      shownKind(castle, ['sunset', 'sights']),
+      shownKind(castle, ['sunset']),
+      shownKind(castle, ['atv']),
+    ]).toEqual(['sight', 'sunset', undefined]);
   });
 });

@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, Text as NativeText } from 'react-native';
 import { MAP_COLOURS } from '@periyol/shared/rules/mapColours';
 import type { ColorName } from '../../theme/palettes';
 import { useTheme } from '../../theme/useTheme';
 import { Text } from '../Text';
+
+const VEIL_ALPHA = 'CC';
 
 interface Props {
   text: string;
@@ -11,12 +13,18 @@ interface Props {
   color: ColorName;
 }
 
-/** A name written on the ground. Like those in the tiles, it has a halo and a fixed size. */
+/** A name written on the ground. Like those in the tiles, it veils the lines under it and has a fixed size. */
 export function Lettering({ text, ...look }: Props): ReactNode {
-  const textShadowColor = MAP_COLOURS[useTheme().scheme].ground;
+  const backgroundColor = `${MAP_COLOURS[useTheme().scheme].ground}${VEIL_ALPHA}`;
   return (
-    <Text {...look} align="center" numberOfLines={2} allowFontScaling={false} style={[styles.name, styles[look.variant], { textShadowColor, textShadowRadius: 3 }]}>
-      {text}
+    <Text
+      {...look}
+      align="center"
+      numberOfLines={2}
+      allowFontScaling={false}
+      style={[styles.name, styles[look.variant]]}
+    >
+      <NativeText style={{ backgroundColor }}>{text}</NativeText>
     </Text>
   );
 }

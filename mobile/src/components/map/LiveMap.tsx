@@ -1,13 +1,21 @@
-import { useCallback, useEffect, useEffectEvent, useImperativeHandle, useMemo, useState, type ReactNode, type Ref } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useMemo,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { clusterPins } from '@periyol/shared/rules/clusterPins';
 import type { Point } from '@periyol/shared/rules/geo';
 import { toScreen, type Camera } from '@periyol/shared/rules/mercator';
 import { useGuide } from '../../guide/useGuide';
 import { useAdapter } from '../../hooks/useAdapter';
 import { COLUMN, TARGET } from '../../theme/tokens';
-import { arrangePins } from './arrangePins';
+import { arrangePins, partingZoom } from './arrangePins';
 import { frame, type Framing, type Opening } from './framing';
 import { MapButtons } from './MapButtons';
 import { ScaleAndCredit } from './ScaleAndCredit';
@@ -40,7 +48,21 @@ interface Props extends Scene {
 }
 
 /** A map that can be moved, on whichever base suits the phone, with its buttons, scale and credit. */
-export function LiveMap({ ref, start, subject, pins, lines, dot, header, footer, button, onMove, onDrag, onPressGround, onPressStack }: Props): ReactNode {
+export function LiveMap({
+  ref,
+  start,
+  subject,
+  pins,
+  lines,
+  dot,
+  header,
+  footer,
+  button,
+  onMove,
+  onDrag,
+  onPressGround,
+  onPressStack,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const { regions } = useGuide();
   const google = useAdapter('googleMap');
@@ -51,10 +73,14 @@ export function LiveMap({ ref, start, subject, pins, lines, dot, header, footer,
   const [camera, setCamera] = useState<Camera>();
   if (!camera && size && opening) setCamera(frame(start, size, opening));
 
-  const show = useCallback((framing: Framing) => size && opening && view?.moveTo(frame(framing, size, opening)), [view, size, opening]);
+  const show = useCallback(
+    (framing: Framing) => size && opening && view?.moveTo(frame(framing, size, opening)),
+    [view, size, opening],
+  );
   useImperativeHandle(ref, () => ({
     show,
-    centreOn: (point, leastZoom = ZOOM.min) => show({ points: [point], zoom: Math.max(view?.zoom() ?? 0, leastZoom) }),
+    centreOn: (point, leastZoom = ZOOM.min) =>
+      show({ points: [point], zoom: Math.max(view?.zoom() ?? 0, leastZoom) }),
   }));
 
   const uncover = useEffectEvent((point: Point, { y: top, height }: Opening) => {
@@ -73,13 +99,13 @@ export function LiveMap({ ref, start, subject, pins, lines, dot, header, footer,
       arrangePins(pins, regions, zoom, (members) => ({
         label: t('map.cluster', { others: members.length - 1, name: members[0]?.label }),
         onPress() {
-          if (clusterPins(members, ZOOM.max).length === 1) return onPressStack?.(members);
-          const parting = [2, 3, 4, 5].map((step) => zoom + step).find((closer) => clusterPins(members, closer).length > 1);
+          const parting = partingZoom(members, zoom);
+          if (parting === undefined) return onPressStack?.(members);
           onDrag?.();
-          show({ points: members, zoom: Math.min(parting ?? ZOOM.max, ZOOM.max) });
+          show({ points: members, zoom: parting });
         },
       })),
-    [pins, regions, zoom, t, show, onPressStack],
+    [pins, regions, zoom, t, show, onDrag, onPressStack],
   );
   const onCameraChange = useCallback(
     (moved: Camera) => {
@@ -89,18 +115,34 @@ export function LiveMap({ ref, start, subject, pins, lines, dot, header, footer,
     [onMove],
   );
   const pressGround = useCallback((point: Point) => onPressGround?.(point, zoom), [onPressGround, zoom]);
-  const shared = { ref: setView, pins: arranged, lines, dot, onCameraChange, onDrag, onPressGround: pressGround };
+  const shared = {
+    ref: setView,
+    pins: arranged,
+    lines,
+    dot,
+    onCameraChange,
+    onDrag,
+    onPressGround: pressGround,
+  };
 
   return (
-    <View onLayout={measure} style={styles.fill}>
-      {camera && size && opening &&
+    <View testID="map-frame" onLayout={measure} style={styles.fill}>
+      {camera &&
+        size &&
+        opening &&
         (showsGoogle ? (
-          <google.View {...shared} camera={camera} size={size} coveredBelow={size.height - opening.y - opening.height + TARGET} onReady={onGoogleReady} />
+          <google.View
+            {...shared}
+            camera={camera}
+            size={size}
+            coveredBelow={size.height - opening.y - opening.height + TARGET}
+            onReady={onGoogleReady}
+          />
         ) : (
           <TileMap {...shared} camera={camera} size={size} />
         ))}
       {header}
-      <View onLayout={measureOpening} style={styles.opening}>
+      <View testID="map-opening" onLayout={measureOpening} style={styles.opening}>
         {camera && <ScaleAndCredit camera={camera} />}
         <MapButtons showsGoogle={showsGoogle} swap={swap} onZoom={(levels) => view?.zoomBy(levels)}>
           {button}
@@ -113,6 +155,13 @@ export function LiveMap({ ref, start, subject, pins, lines, dot, header, footer,
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  opening: { flex: 1, flexDirection: 'row', alignItems: 'flex-end', margin: 12, paddingEnd: TARGET, pointerEvents: 'box-none' },
-  footer: { ...COLUMN, maxHeight: '55%', pointerEvents: 'box-none' },
+  opening: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    margin: 12,
+    paddingEnd: TARGET,
+    pointerEvents: 'box-none',
+  },
+  footer: { ...COLUMN, maxHeight: '44%', pointerEvents: 'box-none' },
 });

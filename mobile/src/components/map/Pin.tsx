@@ -18,7 +18,7 @@ export const Pin = memo(function Pin({ pin, press }: Props): ReactNode {
   return (
     <>
       {onPress && press ? (
-        <Tap aria-label={pin.label} depth={0.12} onPress={() => press(onPress)}>
+        <Tap aria-label={pin.label} depth={0.12} onPress={() => press(onPress)} style={styles.pressable}>
           {face}
         </Tap>
       ) : (
@@ -34,6 +34,7 @@ export const Pin = memo(function Pin({ pin, press }: Props): ReactNode {
 });
 
 const styles = StyleSheet.create({
+  pressable: { pointerEvents: 'auto' },
   inert: { pointerEvents: 'none' },
   caption: {
     position: 'absolute',

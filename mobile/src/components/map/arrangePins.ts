@@ -1,7 +1,7 @@
 import { clusterPins, type Cluster } from '@periyol/shared/rules/clusterPins';
 import type { Point } from '@periyol/shared/rules/geo';
-import { clearTownNames, pinsWithRoom } from '@periyol/shared/rules/mapLettering';
-import type { MapPin } from './scene';
+import { clearTownNames, EXACT_PINS_ZOOM, pinsWithRoom } from '@periyol/shared/rules/mapLettering';
+import { ZOOM, type MapPin } from './scene';
 
 const LISTED_STOPS = 3;
 
@@ -9,7 +9,18 @@ const LISTED_STOPS = 3;
 function mergedLook(cluster: Cluster<MapPin>): Pick<MapPin, 'look' | 'figure'> {
   const figures = cluster.flatMap(({ figure }) => figure ?? []);
   if (figures.length < cluster.length) return { look: 'cluster', figure: String(cluster.length) };
-  return { look: 'place', figure: figures.slice(0, LISTED_STOPS).join(', ') + (figures.length > LISTED_STOPS ? '…' : '') };
+  return {
+    look: 'place',
+    figure: figures.slice(0, LISTED_STOPS).join(', ') + (figures.length > LISTED_STOPS ? '…' : ''),
+  };
+}
+
+/** The first closer zoom at which a cluster has come apart as far as it can. Undefined if none parts it. */
+export function partingZoom(members: readonly MapPin[], from: number): number | undefined {
+  const most = clusterPins(members, ZOOM.max).length;
+  let zoom = Math.floor(Math.max(from, EXACT_PINS_ZOOM)) + 1;
+  while (zoom < ZOOM.max && clusterPins(members, zoom).length < most) zoom++;
+  return most > 1 ? zoom : undefined;
 }
 
 /** The pins to draw at a zoom: none on top of another, and named where there is room. */

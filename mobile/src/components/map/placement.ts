@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type ViewStyle } from 'react-native';
+import { Platform, StyleSheet, type ViewStyle } from 'react-native';
 import { TILE_POINTS, type Offset, type Tile } from '@periyol/shared/rules/mercator';
 
 /** Where a part's middle lies in the world. With a `zoom` it is life-size there and scales with the map. */
@@ -29,6 +29,12 @@ export function placement(spot: Spot, view: Required<Spot>): Pick<ViewStyle, 'tr
 
 // Parts start in the middle and move by transforms, which a right-to-left layout does not mirror.
 export const placing = StyleSheet.create({
-  stage: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
-  part: { position: 'absolute', pointerEvents: 'box-none' },
+  stage: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'center',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+  // Reanimated writes styles inline, where a browser knows no `box-none`. Pins opt back in.
+  part: { position: 'absolute', pointerEvents: Platform.OS === 'web' ? 'none' : 'box-none' },
 });

@@ -12,7 +12,7 @@ export type Site = Localized<Place> | Localized<Region> | Localized<Terminal>;
 export type MappedTrail = Localized<Trail> & { line: TrailLine };
 
 /** Göreme with the valleys around it. */
-export const HOME: Framing = { points: [{ lat: GOREME.lat, lon: GOREME.lon + 0.001 }], zoom: 13 };
+export const HOME: Framing = { points: [{ lat: GOREME.lat, lon: GOREME.lon + 0.006 }], zoom: 12.8 };
 
 export function hasLine(trail: Localized<Trail>): trail is MappedTrail {
   return trail.line !== null;

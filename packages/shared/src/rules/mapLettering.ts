@@ -1,8 +1,9 @@
 import type { Point } from './geo';
 import { fromWorld, toWorld, worldPoints, type Offset, type Size } from './mercator';
 
-/** From here on, pins stand exactly on their places and carry their names. */
-export const EXACT_PINS_ZOOM = 13;
+/** From here on, where the street-level tiles take over, pins stand exactly on their places. */
+export const EXACT_PINS_ZOOM = 13.75;
+const CAPTIONS_ZOOM = 12.75;
 export const CAPTION = { width: 116, height: 30, drop: 32 } as const;
 
 const TOWN_NAME: Size = { width: 64, height: 14 };
@@ -33,7 +34,11 @@ function overlap(one: Box, other: Box): boolean {
 }
 
 /** Seen from afar, a pin that would cover a town's name stands just above that name. */
-export function clearTownNames<Pin extends Point>(pins: readonly Pin[], towns: readonly Point[], zoom: number): Pin[] {
+export function clearTownNames<Pin extends Point>(
+  pins: readonly Pin[],
+  towns: readonly Point[],
+  zoom: number,
+): Pin[] {
   const names = zoom < EXACT_PINS_ZOOM ? towns.map((town) => nameBox(town, zoom)) : [];
   const side = worldPoints(zoom);
   const covering = pins.map((pin) => {
@@ -45,7 +50,9 @@ export function clearTownNames<Pin extends Point>(pins: readonly Pin[], towns: r
   // Those pins come first, in the towns' order, so that clusters form at the main towns.
   return covering
     .sort((one, other) => one.rank - other.rank)
-    .map(({ pin, name }) => (name ? { ...pin, ...fromWorld({ x: name.x / side, y: (name.y - ABOVE_NAME) / side }) } : pin));
+    .map(({ pin, name }) =>
+      name ? { ...pin, ...fromWorld({ x: name.x / side, y: (name.y - ABOVE_NAME) / side }) } : pin,
+    );
 }
 
 function thoseThatFit<Item>(items: readonly Item[], boxOf: (item: Item) => Box, taken: Box[]): Item[] {
@@ -68,7 +75,7 @@ export function pinsWithRoom<Pin extends Point & { caption?: string }>(
   towns: readonly Point[],
   zoom: number,
 ): Pin[] {
-  if (zoom < EXACT_PINS_ZOOM) return [];
+  if (zoom < CAPTIONS_ZOOM) return [];
   const taken = [...pins.map((pin) => boxAt(pin, zoom, PIN)), ...towns.map((town) => nameBox(town, zoom))];
   const named = pins.filter(({ caption }) => caption !== undefined);
   return thoseThatFit(named, (pin) => boxAt(pin, zoom, CAPTION, CAPTION.drop), taken);

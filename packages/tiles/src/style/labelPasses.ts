@@ -91,7 +91,7 @@ export function labelPasses(palette: Palette, zoom: number): Pass[] {
   return [
     ...settlements,
     ...(zoom >= EXACT_PINS_ZOOM ? [spot('peak')] : settlements.map(({ kind }) => spot(kind))),
-    ...text('labels', 'peak', nature(13, palette.village), { ...AT_POINT, dy: 6 }),
+    ...text('labels', 'peak', nature(EXACT_PINS_ZOOM, palette.village), { ...AT_POINT, dy: 6 }),
     ...text('waterways', 'river', nature(11, palette.waterName), ALONG_LINE),
     ...text('water', 'water', nature(13, palette.waterName), { ...AT_POINT, placement: 'interior' }),
     ...village('hamlet', 14, 'Noto Sans Regular'),
