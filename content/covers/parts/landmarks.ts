@@ -1,6 +1,6 @@
 import { BASALT, CHALK, PINK, RED, SAND, SNOW, TUFF } from '../palette';
 import { at, part, type Part } from '../stage';
-import { arch, box, dashes, dot, fill, line, move, oval, repeat } from '../svg';
+import { arch, around, box, dashes, dot, fill, line, move, oval, repeat } from '../svg';
 import { water } from './land';
 import { cap, chimney, cone, rock } from './rocks';
 
@@ -9,7 +9,12 @@ export const flag: Part = part((s) => [
   fill('M1-58q12-4 22 0t20 0v26q-10 4-20 0t-22 0Z', RED),
   dot(17, -45, 7, SNOW),
   dot(19.5, -45, 5.6, RED),
-  dot(27, -44.5, 2.3, SNOW),
+  move(
+    25.5,
+    -45,
+    1,
+    around(5, () => fill('M-3.6 0 0-1.2V1.2Z', SNOW)),
+  ),
 ]);
 
 export const uchisarRock: Part = part(() => [

@@ -45,7 +45,7 @@ export const CHURCHES: Scenes = {
     'lamp',
     caveWall('#27305c'),
     ...[90, 810].flatMap((x) => [at(x, 130, 0.8, medallion(GREEN_EARTH)), at(x, 480, 0.8, medallion(OCHRE))]),
-    at(452, 324, 0.95, paintedDome('#1b2f66', apostle, 14)),
+    at(452, 324, 0.86, paintedDome('#1b2f66', apostle, 14)),
   ),
   'tokali-church': scene(
     'lamp',

@@ -142,7 +142,7 @@ export const VIEWPOINTS: Scenes = {
       1.2,
       rock('M-300 0-200-130-130-150-100-190H90L130-130 200-110 290 0Z', 520, 190, '#eea860', 9),
     ),
-    at(290, 414, 3.4, flag),
+    at(286, 414, 3, flag),
     at(466, 414, 0.7, walker(TEAL, RED)),
   ),
   'temenni-hill': scene(
