@@ -1,4 +1,4 @@
-import { pin, routeOf } from '../../packages/shared/test/planner/fixtures';
+import { booking, pin, routeOf } from '../../packages/shared/test/planner/fixtures';
 import { expect, test } from '../support';
 import {
   button,
