@@ -45,12 +45,17 @@ test("a route's detail in Garmin's extensions is all used", () => {
       .join('');
   const turn = (lat: number, detail = '') =>
     `<rtept lat="${lat}" lon="34.831"><extensions><gpxx:RoutePointExtension>${detail}</gpxx:RoutePointExtension></extensions></rtept>`;
-  const line = read(
-    gpx(`<rte>${turn(38.64, zigzag(38.64))}${turn(38.65, zigzag(38.65))}${turn(38.66)}</rte>`),
-  );
+  const file = gpx(`<rte>${turn(38.64, zigzag(38.64))}${turn(38.65, zigzag(38.65))}${turn(38.66)}</rte>`);
+  const line = read(file);
 
+  const given = [...file.matchAll(/lat="(.+?)" lon="(.+?)"/g)].map(([, lat, lon]) => ({
+    lat: Number(lat),
+    lon: Number(lon),
+  }));
+  expect(given).toHaveLength(43);
+  for (const point of given)
+    expect(closestMatch(matchStretches(point, line.segments)).awayMetres).toBeLessThan(5);
   const lats = line.segments.flat().map(([lat]) => lat);
-  expect(lats).toHaveLength(43);
   expect(lats).toEqual(lats.toSorted((one, other) => one - other));
   expect(line.accuracy).toBe('unchecked');
 });
