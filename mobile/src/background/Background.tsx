@@ -3,7 +3,13 @@ import { AfterFirstScreen } from '../loading/AfterFirstScreen';
 import { laterPart } from '../loading/laterPart';
 import { WarmUp } from './WarmUp';
 
-const CHORES = [WarmUp, laterPart('AlertUpkeep'), laterPart('PackUpkeep'), laterPart('DeletionUpkeep')];
+const CHORES = [
+  WarmUp,
+  laterPart('AlertUpkeep'),
+  laterPart('PackUpkeep'),
+  laterPart('RateUpkeep'),
+  laterPart('DeletionUpkeep'),
+];
 
 /** Work that draws nothing and waits until the first screen is up. */
 export function Background(): ReactNode {

@@ -1,5 +1,6 @@
 import { createPeriyolClient } from '@periyol/shared/client';
 import { cancelAllAlerts } from '../alerts/cancelAllAlerts';
+import { deletePack } from '../pack/deletePack';
 import { pendingDeletionsStore } from '../stores/pendingDeletions';
 import { settingsStore } from '../stores/settings';
 import type { Services } from './createServices';
@@ -13,6 +14,7 @@ export async function deleteMyData(services: Services): Promise<void> {
 
   const queued = await queueRequest();
   await cancelAllAlerts(services);
+  await deletePack(services);
   (await services.loadAdapter('documents')).clearCopies();
   await stores.wipe(['pendingDeletions']);
   // Storage that was full has room now.
