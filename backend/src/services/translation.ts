@@ -1,7 +1,7 @@
 import { LANGUAGE_NAMES } from '@periyol/shared/rules/languages';
 import { parseMenu, type MenuItem } from '@periyol/shared/rules/parseMenu';
 import { MAX_TRANSLATION_CHARACTERS } from '@periyol/shared/rules/toolLimits';
-import type { Translation, TranslationRequest } from '@periyol/shared/schemas/translation';
+import type { TranslationResult, TranslationRequest } from '@periyol/shared/schemas/translation';
 import * as z from 'zod';
 import { modelText, type LanguageModel } from './providers/languageModel';
 
@@ -31,7 +31,7 @@ async function explainDishes(
   model: LanguageModel,
   request: TranslationRequest,
   items: MenuItem[],
-): Promise<Translation> {
+): Promise<TranslationResult> {
   const byNumber = <T>(valueOf: (item: MenuItem) => T): Record<number, T> =>
     Object.fromEntries(items.map((item, index) => [index + 1, valueOf(item)]));
   const explanations: Record<number, string> = await model.complete({
@@ -53,7 +53,10 @@ async function explainDishes(
   };
 }
 
-export async function translate(model: LanguageModel, request: TranslationRequest): Promise<Translation> {
+export async function translate(
+  model: LanguageModel,
+  request: TranslationRequest,
+): Promise<TranslationResult> {
   const { kind, sourceText } = request;
   const dishes = kind === 'menu' ? parseMenu(sourceText) : [];
   if (dishes.length > 0) return explainDishes(model, request, dishes);

@@ -1,6 +1,8 @@
-import { translationSchema, type Translation, type TranslationRequest } from '../schemas/translation';
+import { translationSchema, type TranslationResult, type TranslationRequest } from '../schemas/translation';
 import type { Transport } from './transport';
 
-export function translateCalls(transport: Transport): (request: TranslationRequest) => Promise<Translation> {
+export function translateCalls(
+  transport: Transport,
+): (request: TranslationRequest) => Promise<TranslationResult> {
   return (request) => transport.post('/translate', request, translationSchema);
 }

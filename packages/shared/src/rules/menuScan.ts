@@ -1,4 +1,4 @@
-import type { Translation, TranslationRequest } from '../schemas/translation';
+import type { TranslationResult, TranslationRequest } from '../schemas/translation';
 import type { ScannedDish, TranslationJob } from '../schemas/translationJob';
 import type { Language } from './languages';
 import { parseMenu } from './parseMenu';
@@ -81,7 +81,7 @@ export function pendingTranslation(
 export function withReply(
   job: TranslationJob,
   { request, names }: PendingTranslation,
-  { resultItems }: Translation,
+  { resultItems }: TranslationResult,
 ): TranslationJob {
   const current = inLanguage(job, request.targetLang);
   if (request.kind !== 'menu') return { ...current, translation: resultItems[0]?.explanation ?? '' };

@@ -17,4 +17,4 @@ export const translationSchema = z.object({
     .array(z.object({ original: z.string(), explanation: z.string(), priceTry: z.nullable(z.number()) }))
     .check(z.minLength(1)),
 });
-export type Translation = z.infer<typeof translationSchema>;
+export type TranslationResult = z.infer<typeof translationSchema>;
