@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import { renderCovers } from '@periyol/content/covers';
+import { hasCover, renderCovers } from '@periyol/content/covers';
 import { TILE_INDEX_FILE, tilePath } from '@periyol/shared/rules/tileIndex';
 import { sha256Schema, slugSchema } from '@periyol/shared/schemas/basics';
 import type { FastifyReply } from 'fastify';
@@ -34,7 +34,7 @@ export function pictureRoutes(api: Api, { db }: Context): void {
     '/illustrations/:id',
     { schema: { summary: "An illustration's thumbnail", params: z.object({ id: slugSchema }) } },
     async ({ params }, reply) => {
-      const cover = (await renderCovers([params.id])).get(params.id);
+      const cover = hasCover(params.id) ? (await renderCovers([params.id])).get(params.id) : undefined;
       return sendPicture(reply, cover && (await readFile(cover.thumb)));
     },
   );
