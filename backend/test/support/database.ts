@@ -14,9 +14,8 @@ export async function createTestDatabase(template?: string) {
   const url = siblingDatabaseUrl(developmentDatabaseUrl(), name);
   if (template) await administerDatabase(url, (quoted) => `create database ${quoted} template ${template}`);
   else await ensureDatabase(url);
-  return {
-    name,
-    url,
-    drop: () => administerDatabase(url, (quoted) => `drop database ${quoted} with (force)`),
-  };
+
+  const drop = (options: string) => administerDatabase(url, (quoted) => `drop database ${quoted} ${options}`);
+  // Forcing fails for an ordinary user while autovacuum is at work, which a plain drop stops by itself.
+  return { name, url, drop: () => drop('with (force)').catch(() => drop('')) };
 }

@@ -13,8 +13,13 @@ export async function findMissingParts(files: PackFilesAdapter, parts: PackPart[
   return parts.filter((part) => !names.includes(namesOf(part).seal));
 }
 
+/** Of the kept parts, a sealed one keeps its files and an unfinished one its chunks. */
 export async function removeAllBut(files: PackFilesAdapter, kept: PackPart[]): Promise<void> {
-  const unwanted = (await files.list()).filter((name) => !kept.some(({ hash }) => name.startsWith(hash)));
+  const names = await files.list();
+  const wanted = kept
+    .map(namesOf)
+    .flatMap(({ unpacked, seal, chunks }) => (names.includes(seal) ? [unpacked, seal] : [chunks]));
+  const unwanted = names.filter((name) => !wanted.includes(name));
   const seals = unwanted.filter((name) => name.endsWith(SEAL_SUFFIX));
   for (const name of new Set([...seals, ...unwanted])) await files.remove(name);
 }

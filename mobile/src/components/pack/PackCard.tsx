@@ -56,7 +56,7 @@ export function PackCard({ placement }: { placement: 'firstRun' | 'settings' | '
     <Tag tone="success" icon="check" label={t('pack.ready')} />
   );
   return (
-    <Card title={t('pack.title')} aside={pack && tag}>
+    <Card title={t('pack.title')} aside={pack && download.status === 'idle' && tag}>
       {pack ? (
         <InstalledFacts manifest={pack.manifest} />
       ) : (

@@ -11,7 +11,8 @@ function entries(): (Directory | File)[] {
 }
 
 export const adapter: PackFilesAdapter = {
-  freeBytes: async () => Paths.availableDiskSpace,
+  // iOS gives null when it cannot tell, whatever the type says. A full disk then shows when a write fails.
+  freeBytes: async () => (Paths.availableDiskSpace as number | null) ?? Infinity,
   list: async () => entries().map(({ name }) => name),
   async read(path) {
     const file = new File(root(), path);
