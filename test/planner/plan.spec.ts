@@ -171,7 +171,7 @@ test('a pin is placed by moving the map, and a booking follows its time through 
   await page.getByLabel('Name', { exact: true }).fill('Pottery');
   await tap(page, /^Position: /);
   const search = page.getByLabel('Town, sight or coordinates');
-  await search.fill('38.7, 34.85');
+  await search.fill('38.700, 34.850');
   await search.hover();
   const { x, y } = await search.boundingBox();
   await page.mouse.move(x + 60, y + 100);

@@ -8,7 +8,7 @@ export function parsePoint(text: string): Point | null {
   if (text.length > LONGEST_LINK) return null;
   const plain = toAsciiDigits(text.normalize('NFKC')).replace(/%(2C|20)/gi, ' ');
   // A number that ends in z is a zoom level, and one that ends in a quote is minutes or seconds.
-  const degrees = (plain.match(/\d{1,3}[.,٫]\d{2,}(?![\dz'"′’”])/g) ?? []).map((number) =>
+  const degrees = (plain.match(/\d{1,3}[.,٫]\d+(?![\dz'"′’”])/g) ?? []).map((number) =>
     Number(number.replace(/[,٫]/, '.')),
   );
   // A link to a place gives the centre of the view first, and the place itself last.

@@ -25,6 +25,9 @@ describe('parseVisitMinutes', () => {
 });
 
 describe('parsePoint', () => {
+  it('reads degrees whose zeros were left off', () =>
+    expect(parsePoint('38.7,34.85')).toEqual({ lat: 38.7, lon: 34.85 }));
+
   it.each([
     '38.6431, 34.8289',
     '34.8289 38.6431',
