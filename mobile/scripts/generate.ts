@@ -1,5 +1,6 @@
 // Writes src/generated/: everything that the app bundles but nobody edits by hand.
 import { readGuide } from '@periyol/content/readGuide';
+import { findTranslationFaults } from './checkTranslations';
 import { generateCatalogues } from './generateCatalogues';
 import { generateCovers } from './generateCovers';
 import { generateFonts } from './generateFonts';
@@ -8,6 +9,10 @@ import { generateGuide } from './generateGuide';
 async function generate(): Promise<void> {
   const guide = await readGuide();
   const languages = await generateCatalogues();
+  const faults = (
+    await Promise.all(languages.map((language) => findTranslationFaults(guide, language)))
+  ).flat();
+  if (faults.length > 0) console.error(faults.join('\n'));
   await Promise.all([generateGuide(guide, languages), generateCovers(guide), generateFonts()]);
 }
 

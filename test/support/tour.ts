@@ -113,6 +113,7 @@ export async function tour(page: Page, language: Language, visit: (screen: strin
     await page.getByText(t('tools.result.ask'), { exact: true }).waitFor();
     await arrive('MenuResult');
     await back();
+    await back();
   });
   await lookIn('TranslationHistory', openTool('history'));
 

@@ -78,6 +78,8 @@ const useStyles = themedStyles((colors) => ({
   holder: { ...COLUMN, maxHeight: '92%' },
   sheet: {
     flexShrink: 1,
+    borderTopWidth: 1,
+    borderColor: colors.hairline,
     borderTopLeftRadius: RADIUS.banner,
     borderTopRightRadius: RADIUS.banner,
     backgroundColor: colors.page,

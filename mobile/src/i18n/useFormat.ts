@@ -62,7 +62,13 @@ export function createFormat(language: Language, t: TFunction): Format {
       if (hours === 0) return t('common.minutes', { minutes });
       return minutes === 0 ? t('common.hours', { hours }) : t('common.hoursMinutes', { hours, minutes });
     },
-    durationRange: ({ low, high }) => [...new Set([low, high])].map(format.duration).join(' – '),
+    durationRange({ low, high }) {
+      if (low === high) return format.duration(low);
+      const inHalfHours = low >= 60 && low % 30 === 0 && high % 30 === 0;
+      return inHalfHours
+        ? t('common.hours', { hours: `${format.number(low / 60, 1)}–${format.number(high / 60, 1)}` })
+        : t('common.minutes', { minutes: `${low}–${high}` });
+    },
     distance(km) {
       const metres = Math.round(km * 100) * 10;
       return metres < 1000

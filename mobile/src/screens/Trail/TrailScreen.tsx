@@ -42,7 +42,6 @@ export function TrailScreen({ route, navigation }: ScreenProps<'Trail'>): ReactN
           />
         )}
         <AddToRouteButton site={site} primary={!line} />
-        {start.near && <DirectionsButton name={start.name} to={start.near} roughPin />}
       </Cluster>
       <Card>
         <Cluster>
@@ -68,6 +67,7 @@ export function TrailScreen({ route, navigation }: ScreenProps<'Trail'>): ReactN
       <Card>
         <Fact icon="map-marker-outline" label={t('guide.trail.start')} value={start.name} />
         <Fact icon="flag-checkered" label={t('guide.trail.end')} value={end.name} />
+        {start.near && <DirectionsButton name={start.name} to={start.near} roughPin />}
         {line ? (
           <>
             <MapPreview
