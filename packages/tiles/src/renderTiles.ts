@@ -98,7 +98,7 @@ export async function renderTiles(
     const image = new mapnik.Image(SHEET_PIXELS, SHEET_PIXELS);
     for (let sheet = waiting.shift(); sheet; sheet = waiting.shift()) {
       const { theme } = sheet;
-      const inks = inksOf(theme);
+      const inks = inksOf(theme, roleFiles.keys());
       await draw(mapnik, sources, sheet, image);
       // A palette caches its look-ups without a lock, so tiles encoded side by side cannot share one.
       await Promise.all(

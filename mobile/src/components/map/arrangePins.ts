@@ -6,9 +6,12 @@ import { ZOOM, type MapPin } from './scene';
 const LISTED_STOPS = 3;
 
 /** Stops that share a pin keep their numbers; other pins become a count. */
-function mergedLook(cluster: Cluster<MapPin>): Pick<MapPin, 'look' | 'figure'> {
+function mergedLook(cluster: Cluster<MapPin>): Pick<MapPin, 'look' | 'figure' | 'caption'> {
   const figures = cluster.flatMap(({ figure }) => figure ?? []);
-  if (figures.length < cluster.length) return { look: 'cluster', figure: String(cluster.length) };
+  if (figures.length < cluster.length) {
+ const [{ caption }, ...others] = cluster;
+ return { look: 'cluster', figure: String(cluster.length), caption: caption && `${caption} +${others.length}` };
+}
   return {
     look: 'place',
     figure: figures.slice(0, LISTED_STOPS).join(', ') + (figures.length > LISTED_STOPS ? '…' : ''),

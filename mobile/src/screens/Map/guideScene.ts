@@ -50,7 +50,9 @@ export function guideScene(guide: LocalGuide, { layers, selected, followed, trai
   const chosenTrail = findTrail(guide, selected) ?? findTrail(guide, followed);
   const otherTrails = layers.includes('trails') ? guide.trails.filter(hasLine).filter((trail) => trail !== chosenTrail) : [];
 
-  const placePins = guide.places.flatMap((place) => {
+  // A cluster is named after its first pin, which should be the site and not a church inside it.
+ const places = [...guide.places].sort((one, other) => Number(one.partOf !== null) - Number(other.partOf !== null));
+ const placePins = places.flatMap((place) => {
     const kind = shownKind(place, layers);
     return kind && place !== site ? { ...sitePin(place, kind), onPress: () => onSelect({ kind: 'place', id: place.id }) } : [];
   });

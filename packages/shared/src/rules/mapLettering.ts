@@ -8,7 +8,7 @@ export const CAPTION = { width: 116, height: 30, drop: 32 } as const;
 
 const TOWN_NAME: Size = { width: 64, height: 14 };
 const PIN: Size = { width: 30, height: 30 };
-const ABOVE_NAME = 25;
+const ABOVE_NAME = 32;
 
 /** A town's name hangs under its centre, which leaves room there for a pin or the position dot. */
 export function townNameDrop(zoom: number): number {

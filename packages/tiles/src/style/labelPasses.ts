@@ -76,8 +76,7 @@ export function labelPasses(palette: Palette, zoom: number): Pass[] {
     layer: 'labels',
     kind,
     symbolizer: 'Dot',
-    // In pixels: this symbolizer ignores the scale factor.
-    attributes: { fill: palette.village, width: 9, height: 9 },
+    attributes: { fill: palette.village, width: 5, height: 5 },
   });
   const settlements = [
     ...town('guide-city', 8, 13),
