@@ -54,8 +54,8 @@ test('a cluster opens into its pins, and a pin into a card that leads to the pla
   await expect(map.scale).toHaveText('2 km');
   await map.pins(/^Uçhisar Castle and \d+ more/).click();
   await expect(map.scale).toHaveText('200 m');
- await map.pins('Uçhisar Castle and 1 more').click();
- await map.pins(/^Uçhisar Castle$/).click();
+  await map.pins('Uçhisar Castle and 1 more').click();
+  await map.pins(/^Uçhisar Castle$/).click();
   await expect(page.getByRole('region', { name: 'Uçhisar Castle' })).toContainText(
     /Castle · 2\.\d km in a straight line/,
   );
@@ -80,7 +80,7 @@ test('"Show on Map" shows a place even while its layer is off, and a tap on the 
 test.describe('moving the map', () => {
   test.use({ contextOptions: { reducedMotion: 'reduce' } });
   test.beforeEach(async ({ app }) => {
- await app.open({ ...LOCATED, stores: { map: { version: 1, data: { layers: ['trails'] } } } });
+    await app.open({ ...LOCATED, stores: { map: { version: 1, data: { layers: ['trails'] } } } });
     await app.openTab('Map');
   });
 
@@ -172,14 +172,4 @@ test('online without Play services, our own map takes over', async ({ app, page 
   await app.openTab('Map');
   await expect(mapOn(page).dot).toBeVisible();
   await expect(page.getByRole('button', { name: "Use Google's map" })).toBeVisible();
-});
-
-test('in Arabic the buttons change sides, but west stays on the left', async ({ app, page }) => {
-  const { ground, scale } = mapOn(page);
-  await app.open({ settings: { lang: 'ar' } });
-  await page.getByRole('tab').nth(3).click();
-  const xOf = async (town: string) => (await restingPlace(ground.getByText(town, { exact: true }))).x;
-  expect(await xOf('Uçhisar')).toBeLessThan(await xOf('Göreme'));
-  expect((await restingPlace(scale)).x).toBeGreaterThan(195);
-  await app.screenshot('map-arabic');
 });

@@ -1,4 +1,13 @@
-import { createContext, use, useCallback, useImperativeHandle, useMemo, type ComponentType, type ReactNode, type WheelEvent } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useImperativeHandle,
+  useMemo,
+  type ComponentType,
+  type ReactNode,
+  type WheelEvent,
+} from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
@@ -27,21 +36,43 @@ function Moving({ children, x, y, zoom }: PlacedProps): ReactNode {
 }
 
 /** Ground that can be dragged, flung, pinched, double-tapped and wheeled. */
-export function MapStage({ ref, camera, size, onCameraChange, onDrag, onPressGround, children }: Props): ReactNode {
-  const report = useCallback((view: Viewpoint) => onCameraChange({ ...fromWorld(view), zoom: view.zoom }), [onCameraChange]);
+export function MapStage({
+  ref,
+  camera,
+  size,
+  onCameraChange,
+  onDrag,
+  onPressGround,
+  children,
+}: Props): ReactNode {
+  const report = useCallback(
+    (view: Viewpoint) => onCameraChange({ ...fromWorld(view), zoom: view.zoom }),
+    [onCameraChange],
+  );
   const motion = useMapMotion(camera, report);
   const { goal, glideTo, jumpTo, now, rest } = motion;
   const wasDragged = useSharedValue(false);
+  const pivot = useSharedValue({ x: 0, y: 0 });
   const gestures = useMemo(
-    () => mapGestures(motion, size, { wasDragged, onDrag: () => onDrag?.(), onTap: (world) => onPressGround?.(fromWorld(world)) }),
-    [motion, size, wasDragged, onDrag, onPressGround],
+    () =>
+      mapGestures(motion, size, {
+        wasDragged,
+        pivot,
+        onDrag: () => onDrag?.(),
+        onTap: (world) => onPressGround?.(fromWorld(world)),
+      }),
+    [motion, size, wasDragged, pivot, onDrag, onPressGround],
   );
 
-  useImperativeHandle(ref, () => ({
-    moveTo: (to) => scheduleOnUI(glideTo, { ...toWorld(to), zoom: to.zoom }),
-    zoomBy: (levels) => scheduleOnUI(glideTo, { ...goal(), zoom: Math.round(goal().zoom) + levels }),
-    zoom: () => goal().zoom,
-  }), [goal, glideTo]);
+  useImperativeHandle(
+    ref,
+    () => ({
+      moveTo: (to) => scheduleOnUI(glideTo, { ...toWorld(to), zoom: to.zoom }),
+      zoomBy: (levels) => scheduleOnUI(glideTo, { ...goal(), zoom: Math.round(goal().zoom) + levels }),
+      zoom: () => goal().zoom,
+    }),
+    [goal, glideTo],
+  );
 
   // A pin travels with the pointer, so in a browser a drag that starts on one ends as a click on it.
   const press = useCallback(
@@ -69,9 +100,7 @@ export function MapStage({ ref, camera, size, onCameraChange, onDrag, onPressGro
           <GestureDetector gesture={gestures.tapping}>
             <View collapsable={false} style={StyleSheet.absoluteFill} />
           </GestureDetector>
-          <ViewContext value={motion.view}>
-            {children(Moving, press)}
-          </ViewContext>
+          <ViewContext value={motion.view}>{children(Moving, press)}</ViewContext>
         </View>
       </GestureDetector>
     </GestureHandlerRootView>

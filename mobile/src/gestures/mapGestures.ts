@@ -1,4 +1,4 @@
-import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
+import { Gesture, type ComposedGesture, type GestureTouchEvent } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Offset, Size } from '@periyol/shared/rules/mercator';
@@ -10,6 +10,8 @@ const TAP_SLOP = 16;
 interface Listeners {
   /** True from the start of a drag until the next touch. */
   wasDragged: SharedValue<boolean>;
+  /** The point between the fingers, from the middle of the map. */
+  pivot: SharedValue<Offset>;
   onDrag: () => void;
   /** With the place in the world that was tapped. */
   onTap: (world: Offset) => void;
@@ -19,7 +21,7 @@ interface Listeners {
 export function mapGestures(
   { now, goal, jumpTo, glideTo, coast, rest }: MapMotion,
   { width, height }: Size,
-  { wasDragged, onDrag, onTap }: Listeners,
+  { wasDragged, pivot, onDrag, onTap }: Listeners,
 ): Record<'moving' | 'tapping', ComposedGesture> {
   const takeHold = (): void => {
     'worklet';
@@ -34,11 +36,16 @@ export function mapGestures(
     .onStart(takeHold)
     .onChange(({ changeX, changeY }) => jumpTo(dragged(now(), { x: changeX, y: changeY })))
     .onEnd(({ velocityX, velocityY }) => coast({ x: velocityX, y: velocityY }));
+  // A pinch's own focal point is measured from the window in a browser, and from the view on a phone.
+  const findPivot = ({ allTouches: [one, other] }: GestureTouchEvent): void => {
+    'worklet';
+    if (one && other) pivot.set({ x: (one.x + other.x - width) / 2, y: (one.y + other.y - height) / 2 });
+  };
   const pinch = Gesture.Pinch()
+    .onTouchesDown(findPivot)
+    .onTouchesMove(findPivot)
     .onStart(takeHold)
-    .onChange(({ scaleChange, focalX, focalY }) =>
-      jumpTo(zoomed(now(), Math.log2(scaleChange), { x: focalX - width / 2, y: focalY - height / 2 })),
-    )
+    .onChange(({ scaleChange }) => jumpTo(zoomed(now(), Math.log2(scaleChange), pivot.get())))
     .onEnd(() => rest());
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)

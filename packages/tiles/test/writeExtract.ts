@@ -9,7 +9,10 @@ function message(write: (pbf: Pbf) => void) {
 }
 
 function block(type: string, content: Uint8Array) {
-  const blob = message((pbf) => pbf.writeBytesField(3, deflateSync(content, { level: 1 })));
+  const blob = message((pbf) => {
+    pbf.writeVarintField(2, content.length);
+    pbf.writeBytesField(3, deflateSync(content));
+  });
   const header = message((pbf) => {
     pbf.writeStringField(1, type);
     pbf.writeVarintField(3, blob.length);
@@ -24,26 +27,40 @@ function encode(element: OsmElement, stringId: (text: string) => number) {
     const tags = Object.entries(element.tags ?? {});
     if (element.type === 'node') pbf.writeSVarintField(1, element.id);
     else pbf.writeVarintField(1, element.id);
-    pbf.writePackedVarint(2, tags.map(([key]) => stringId(key)));
-    pbf.writePackedVarint(3, tags.map(([, value = '']) => stringId(value)));
+    pbf.writePackedVarint(
+      2,
+      tags.map(([key]) => stringId(key)),
+    );
+    pbf.writePackedVarint(
+      3,
+      tags.map(([, value = '']) => stringId(value)),
+    );
     if (element.type === 'node') {
       pbf.writeSVarintField(8, Math.round(element.lat * 1e7));
       pbf.writeSVarintField(9, Math.round(element.lon * 1e7));
     } else if (element.type === 'way') {
       pbf.writePackedSVarint(8, deltas(element.refs));
     } else {
-      pbf.writePackedVarint(8, element.members.map(({ role }) => stringId(role)));
+      pbf.writePackedVarint(
+        8,
+        element.members.map(({ role }) => stringId(role)),
+      );
       pbf.writePackedSVarint(9, deltas(element.members.map(({ ref }) => ref)));
-      pbf.writePackedVarint(10, element.members.map(({ type }) => ['node', 'way', 'relation'].indexOf(type)));
+      pbf.writePackedVarint(
+        10,
+        element.members.map(({ type }) => ['node', 'way', 'relation'].indexOf(type)),
+      );
     }
   });
 }
 
-export function dataBlock(elements: OsmElement[]) {
+function dataBlock(elements: OsmElement[]) {
   const strings = [''];
-  const stringId = (text: string) => (strings.includes(text) ? strings.indexOf(text) : strings.push(text) - 1);
+  const stringId = (text: string) =>
+    strings.includes(text) ? strings.indexOf(text) : strings.push(text) - 1;
   const group = message((pbf) => {
-    for (const element of elements) pbf.writeBytesField({ node: 1, way: 3, relation: 4 }[element.type], encode(element, stringId));
+    for (const element of elements)
+      pbf.writeBytesField({ node: 1, way: 3, relation: 4 }[element.type], encode(element, stringId));
   });
   const table = message((pbf) => strings.forEach((text) => pbf.writeStringField(1, text)));
   return block(
@@ -57,6 +74,9 @@ export function dataBlock(elements: OsmElement[]) {
 
 /** The bytes of an .osm.pbf file with one block for each list of elements. */
 export function writeExtract(...blocks: OsmElement[][]) {
-  const header = block('OSMHeader', message((pbf) => pbf.writeStringField(4, 'OsmSchema-V0.6')));
+  const header = block(
+    'OSMHeader',
+    message((pbf) => pbf.writeStringField(4, 'OsmSchema-V0.6')),
+  );
   return Buffer.concat([header, ...blocks.map(dataBlock)]);
 }

@@ -32,7 +32,15 @@ const SIGHT_ICONS: Partial<Record<Site['category'], IconName>> = {
 function sitePin(site: Site, kind = 'kind' in site ? site.kind : undefined): MapPin {
   const { id, names, category, lat, lon } = site;
   const ownIcon = kind === undefined || kind === 'sight' ? SIGHT_ICONS[category] : undefined;
-  return { id, lat, lon, label: names, caption: names, look: 'place', icon: ownIcon ?? (kind && KIND_ICONS[kind]) };
+  return {
+    id,
+    lat,
+    lon,
+    label: names,
+    caption: names,
+    look: 'place',
+    icon: ownIcon ?? (kind && KIND_ICONS[kind]),
+  };
 }
 
 interface Choices {
@@ -45,29 +53,46 @@ interface Choices {
 }
 
 /** The guide's pins and trails. What is selected or followed shows even while its layer is off. */
-export function guideScene(guide: LocalGuide, { layers, selected, followed, trailLabel, onSelect }: Choices): Omit<Scene, 'dot'> {
+export function guideScene(
+  guide: LocalGuide,
+  { layers, selected, followed, trailLabel, onSelect }: Choices,
+): Omit<Scene, 'dot'> {
   const site = findSite(guide, selected);
   const chosenTrail = findTrail(guide, selected) ?? findTrail(guide, followed);
-  const otherTrails = layers.includes('trails') ? guide.trails.filter(hasLine).filter((trail) => trail !== chosenTrail) : [];
+  const otherTrails = layers.includes('trails')
+    ? guide.trails.filter(hasLine).filter((trail) => trail !== chosenTrail)
+    : [];
 
-  // A cluster is named after its first pin, which should be the site and not a church inside it.
- const places = [...guide.places].sort((one, other) => Number(one.partOf !== null) - Number(other.partOf !== null));
- const placePins = places.flatMap((place) => {
+  // A cluster is named after its first pin, so the places that take longest to see come first.
+  const places = [...guide.places].sort((one, other) => other.visitMinutes - one.visitMinutes);
+  const placePins = places.flatMap((place) => {
     const kind = shownKind(place, layers);
-    return kind && place !== site ? { ...sitePin(place, kind), onPress: () => onSelect({ kind: 'place', id: place.id }) } : [];
+    return kind && place !== site
+      ? { ...sitePin(place, kind), onPress: () => onSelect({ kind: 'place', id: place.id }) }
+      : [];
   });
   const trailPins = otherTrails.flatMap(({ id, names, line }): MapPin[] => {
     const points = pointsOf(line.segments);
     const middle = points[Math.floor(points.length / 2)];
-    const pin = { id: `trail/${id}`, label: trailLabel(names), caption: names, look: 'trail', icon: 'hiking' } as const;
+    const pin = {
+      id: `trail/${id}`,
+      label: trailLabel(names),
+      caption: names,
+      look: 'trail',
+      icon: 'hiking',
+    } as const;
     return middle ? [{ ...pin, ...middle, onPress: () => onSelect({ kind: 'trail', id }) }] : [];
   });
-  const chosenPins: MapPin[] = site ? [{ ...sitePin(site), look: 'chosen', alone: true, caption: undefined }] : [];
+  const chosenPins: MapPin[] = site
+    ? [{ ...sitePin(site), look: 'chosen', alone: true, caption: undefined }]
+    : [];
 
   return {
     pins: [...placePins, ...trailPins, ...lineEndPins(chosenTrail?.line.segments ?? []), ...chosenPins],
-    lines: [...otherTrails, ...(chosenTrail ? [chosenTrail] : [])].map(
-      (trail): MapLine => ({ id: trail.id, look: trail === chosenTrail ? 'chosenTrail' : 'trail', segments: trail.line.segments }),
-    ),
+    lines: [...otherTrails, ...(chosenTrail ? [chosenTrail] : [])].map((trail): MapLine => ({
+      id: trail.id,
+      look: trail === chosenTrail ? 'chosenTrail' : 'trail',
+      segments: trail.line.segments,
+    })),
   };
 }
