@@ -1,18 +1,20 @@
 import { Children, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { COLUMN } from '../theme/tokens';
+import { COLUMN, GUTTER } from '../theme/tokens';
 
-/** Two on a phone, three on a tablet, and one when large text needs the room. */
-export function useColumnCount(): number {
+const GAP = 10;
+
+/** Two on a phone, three on a tablet, and one when large text needs the room. `width` is in units of unscaled text. */
+export function useColumns(): { count: number; width: number } {
   const { width, fontScale } = useWindowDimensions();
-  const room = Math.min(width, COLUMN.maxWidth) / fontScale;
-  if (room < 290) return 1;
-  return room < 600 ? 2 : 3;
+  const room = (Math.min(width, COLUMN.maxWidth) - 2 * GUTTER) / fontScale;
+  const count = 1 + [260, 560].filter((least) => room >= least).length;
+  return { count, width: (room + GAP) / count - GAP };
 }
 
 /** Equal columns, each row as tall as its tallest child. */
 export function Grid({ children }: { children: ReactNode }): ReactNode {
-  const width = `${Math.floor(10_000 / useColumnCount()) / 100}%` as const;
+  const width = `${Math.floor(10_000 / useColumns().count) / 100}%` as const;
   return (
     <View style={styles.grid}>
       {Children.map(children, (child) => child && <View style={[styles.cell, { width }]}>{child}</View>)}
@@ -21,6 +23,6 @@ export function Grid({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -5 },
-  cell: { padding: 5 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -GAP / 2 },
+  cell: { padding: GAP / 2 },
 });

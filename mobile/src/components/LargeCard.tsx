@@ -1,6 +1,6 @@
 import type { Picture } from '@periyol/shared/schemas/basics';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { ColorName, Pastel } from '../theme/palettes';
 import { RADIUS, SHADOW } from '../theme/tokens';
 import { themedStyles, useTheme } from '../theme/useTheme';
@@ -8,7 +8,7 @@ import { Tap } from './Tap';
 import { Text } from './Text';
 import { TiltedCover } from './TiltedCover';
 
-const COVER_SIDE = 132;
+const NARROW_PHONE = 360;
 
 interface Props {
   title: string;
@@ -34,9 +34,10 @@ export function LargeCard({
 }: Props): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
+  const side = useWindowDimensions().width < NARROW_PHONE ? 92 : 132;
   return (
     <View style={[styles.card, { backgroundColor: colors[pastel] }]}>
-      <TiltedCover picture={picture} side={COVER_SIDE} degrees={14} />
+      <TiltedCover picture={picture} side={side} degrees={14} />
       <Tap depth={0.015} onPress={onPress} style={styles.body}>
         <View style={styles.status}>
           <View style={[styles.dot, { backgroundColor: colors[statusColor] }]} />
@@ -46,7 +47,7 @@ export function LargeCard({
         </View>
         <Text variant="title">{title}</Text>
         <View style={action ? styles.aboveAction : styles.besideCover}>
-          <View style={styles.lines}>
+          <View style={[styles.lines, { marginEnd: side - 8 }]}>
             {lines.map((line) => (
               <Text key={line} variant="small" color="secondary">
                 {line}
@@ -55,7 +56,7 @@ export function LargeCard({
           </View>
         </View>
       </Tap>
-      {action && <View style={styles.action}>{action}</View>}
+      {action && <View style={[styles.action, { marginEnd: side + 8 }]}>{action}</View>}
     </View>
   );
 }
@@ -80,10 +81,9 @@ const useStyles = themedStyles((colors) => ({
   aboveAction: { minHeight: 44 },
   lines: {
     gap: 3,
-    marginEnd: COVER_SIDE - 8,
     paddingStart: 10,
     borderStartWidth: 2,
     borderColor: `${colors.accentFill}55`,
   },
-  action: { alignItems: 'flex-start', paddingStart: 18, paddingBottom: 16, marginEnd: COVER_SIDE + 8 },
+  action: { alignItems: 'flex-start', paddingStart: 18, paddingBottom: 16 },
 }));

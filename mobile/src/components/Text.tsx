@@ -1,6 +1,7 @@
 import { writingDirection, type Language } from '@periyol/shared/rules/languages';
 import type { ReactNode } from 'react';
 import { Text as NativeText, Platform, StyleSheet, type TextProps, type TextStyle } from 'react-native';
+import { keepOrder } from '../i18n/keepOrder';
 import { useLanguage } from '../i18n/useLanguage';
 import { fontFor } from '../theme/fonts';
 import type { ColorName } from '../theme/palettes';
@@ -58,9 +59,26 @@ export function useTextStyle({
   );
 }
 
-export function Text({ variant, color, align, language, style, ...rest }: Look & TextProps): ReactNode {
+export function Text({
+  variant,
+  color,
+  align,
+  language,
+  style,
+  children,
+  ...rest
+}: Look & TextProps): ReactNode {
   const look = useTextStyle({ variant, color, align, language });
+  const ordered =
+    look.writingDirection === 'rtl' && typeof children === 'string' ? keepOrder(children) : null;
   return (
-    <NativeText maxFontSizeMultiplier={2} accessibilityLanguage={language} {...rest} style={[look, style]} />
+    <NativeText
+      maxFontSizeMultiplier={2}
+      accessibilityLanguage={language}
+      {...rest}
+      style={[look, ordered && { writingDirection: ordered.direction }, style]}
+    >
+      {ordered?.text ?? children}
+    </NativeText>
   );
 }

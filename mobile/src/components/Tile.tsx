@@ -2,12 +2,25 @@ import type { Picture } from '@periyol/shared/schemas/basics';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Pastel } from '../theme/palettes';
-import { RADIUS, SHADOW } from '../theme/tokens';
+import { RADIUS, SHADOW, TYPE_SCALE } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
+import { useColumns } from './Grid';
 import { Icon, type IconName } from './Icon';
 import { Tap, type TapProps } from './Tap';
 import { Text } from './Text';
 import { TiltedCover } from './TiltedCover';
+
+const PADDING = 14;
+const LETTER_WIDTH_EM = 0.57;
+
+/** Smaller type for a long German or Russian word, which would otherwise be broken in the middle. */
+function fitLongestWord(title: string, room: number): { fontSize: number } | null {
+  const letters = Math.max(1, ...(title.match(/[A-ӿ]+/g) ?? []).map((word) => word.length));
+  const fitting = Math.floor(room / (letters * LETTER_WIDTH_EM));
+  return fitting < TYPE_SCALE.tile.fontSize
+    ? { fontSize: Math.max(TYPE_SCALE.caption.fontSize, fitting) }
+    : null;
+}
 
 interface Props extends TapProps {
   title: string;
@@ -20,6 +33,7 @@ interface Props extends TapProps {
 /** A pastel card for a `Grid`, with an icon or with a cover that spills off its corner. */
 export function Tile({ title, caption, pastel, icon, picture, style, ...rest }: Props): ReactNode {
   const { colors } = useTheme();
+  const room = useColumns().width - 2 * PADDING;
   return (
     <Tap
       {...rest}
@@ -27,7 +41,9 @@ export function Tile({ title, caption, pastel, icon, picture, style, ...rest }: 
     >
       {picture && <TiltedCover picture={picture} side={74} degrees={10} />}
       {icon && <Icon name={icon} size={26} color="accent" />}
-      <Text variant="tile">{title}</Text>
+      <Text variant="tile" style={fitLongestWord(title, room)}>
+        {title}
+      </Text>
       {caption !== undefined && (
         <Text variant="small" color="secondary" style={picture && styles.besideCover}>
           {caption}
@@ -42,7 +58,7 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     minHeight: 72,
     gap: 3,
-    padding: 14,
+    padding: PADDING,
     borderRadius: RADIUS.tile,
     overflow: 'hidden',
     boxShadow: SHADOW.pastel,

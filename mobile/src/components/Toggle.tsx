@@ -5,6 +5,9 @@ import { TARGET } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { Text } from './Text';
 
+// The browser's switch loses its thumb in a mirrored layout. Phones ignore the attribute.
+const UNMIRRORED_IN_BROWSERS: object = { dir: 'ltr' };
+
 interface Props {
   label: string;
   caption?: string;
@@ -25,15 +28,17 @@ export function Toggle({ label, caption, value, disabled, onChange }: Props): Re
           </Text>
         )}
       </View>
-      <Switch
-        aria-label={label}
-        hitSlop={12}
-        value={value}
-        disabled={disabled}
-        onValueChange={onChange}
-        color={colors.accentEdge}
-        theme={{ dark: scheme === 'dark' }}
-      />
+      <View {...UNMIRRORED_IN_BROWSERS}>
+        <Switch
+          aria-label={label}
+          hitSlop={12}
+          value={value}
+          disabled={disabled}
+          onValueChange={onChange}
+          color={colors.accentEdge}
+          theme={{ dark: scheme === 'dark' }}
+        />
+      </View>
     </View>
   );
 }

@@ -3,7 +3,7 @@ import { useDeferredValue, useMemo, useRef, useState, type ReactElement, type Re
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
-import { useColumnCount } from '../../components/Grid';
+import { useColumns } from '../../components/Grid';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useListing } from '../../guide/useGuide';
@@ -24,7 +24,7 @@ export function ExploreScreen(): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const listing = useListing();
-  const columns = useColumnCount();
+  const columns = useColumns().count;
   const scroller = useRef<FlatList<Row>>(null);
   useScrollToTop(scroller);
 
@@ -66,6 +66,7 @@ export function ExploreScreen(): ReactNode {
         renderItem={renderRow}
         initialNumToRender={3}
         maxToRenderPerBatch={3}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={header}
         ListEmptyComponent={
