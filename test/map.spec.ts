@@ -173,3 +173,13 @@ test('online without Play services, our own map takes over', async ({ app, page 
   await expect(mapOn(page).dot).toBeVisible();
   await expect(page.getByRole('button', { name: "Use Google's map" })).toBeVisible();
 });
+
+test('in Arabic the buttons change sides, but west stays on the left', async ({ app, page }) => {
+  const { ground, scale } = mapOn(page);
+  await app.open({ settings: { lang: 'ar' } });
+  await page.getByRole('tab').nth(3).click();
+  const xOf = async (town: string) => (await restingPlace(ground.getByText(town, { exact: true }))).x;
+  expect(await xOf('Uçhisar')).toBeLessThan(await xOf('Göreme'));
+  expect((await restingPlace(scale)).x).toBeGreaterThan(195);
+  await app.screenshot('map-arabic');
+});
