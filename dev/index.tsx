@@ -1,5 +1,6 @@
 import { App } from '@periyol/mobile/src/App';
 import { registerRootComponent } from 'expo';
+import { lazy } from 'react';
 import { apiUrl } from './apiUrl';
 import { previewClock } from './controls';
 import { obeyAirplaneMode } from './device/airplaneMode';
@@ -10,7 +11,7 @@ const WIDE_WINDOW = 820;
 
 // On a wide window this page draws the frame and the panel, and the frame loads it again at a phone's width.
 if (window.innerWidth >= WIDE_WINDOW && location.search !== '?bare') {
-  void import('./panel/Preview').then(({ Preview }) => registerRootComponent(Preview));
+  registerRootComponent(lazy(async () => ({ default: (await import('./panel/Preview')).Preview })));
 } else {
   obeyAirplaneMode();
   showHandovers();

@@ -14,6 +14,7 @@ const MISSING_PARTS = {
   dialler: 'No dialler',
   voice: 'No speaking voice',
   recogniser: 'No speech recogniser',
+  playServices: 'No Play services',
 };
 
 export function PhoneSection(): ReactNode {

@@ -17,9 +17,10 @@ const UNUSED_DATA = [
   'transit_feeds_dir',
 ];
 
-async function runValhalla(...command: string[]): Promise<string> {
-  const { stdout } = await promisify(execFile)(repositoryPath('node_modules/.bin/valhalla'), command);
-  return stdout;
+const VALHALLA = repositoryPath('node_modules/.bin/valhalla');
+
+async function run(program: string, ...options: string[]): Promise<string> {
+  return (await promisify(execFile)(program, options)).stdout.trim();
 }
 
 /** The real routing engine, in this process. Its road graph is built once for each extract. */
@@ -33,7 +34,8 @@ export async function loadValhalla(extract: string): Promise<Actor> {
     await rm(folder, { recursive: true, force: true });
     await mkdir(folder, { recursive: true });
     // The package's own getConfig() passes an option that its script no longer takes.
-    const defaults = await runValhalla(
+    const defaults = await run(
+      VALHALLA,
       'build_config',
       '--logging-type',
       '',
@@ -44,7 +46,8 @@ export async function loadValhalla(extract: string): Promise<Actor> {
     for (const key of UNUSED_DATA) Reflect.deleteProperty(config.mjolnir, key);
     const building = join(folder, 'building.json');
     await writeFile(building, JSON.stringify({ ...config, additional_data: {} }));
-    await runValhalla('build_tiles', '-c', building, extract);
+    // Run directly, because the package's launcher reports a crash as success.
+    await run(join(await run(VALHALLA, 'print_bin_path'), 'valhalla_build_tiles'), '-c', building, extract);
     await rename(building, finished);
   }
   return valhalla.Actor.fromConfigFile(finished);

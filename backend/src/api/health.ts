@@ -30,9 +30,7 @@ export function healthRouter(api: Api, { db }: Context): void {
     },
     async (): Promise<z.infer<typeof healthSchema>> => {
       const [edition, providers] = await Promise.all([currentEdition(db), providerReads(db)]);
-      const failing = providers.some(
-        ({ succeededAt, failedAt }) => failedAt !== null && (succeededAt === null || failedAt > succeededAt),
-      );
+      const failing = providers.some(({ failedAt }) => failedAt !== null);
       return { status: failing ? 'degraded' : 'ok', edition: edition?.number ?? null, providers };
     },
   );

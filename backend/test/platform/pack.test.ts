@@ -118,6 +118,19 @@ test('a faulty guide publishes nothing and names the fault', async () => {
   expect(await latest()).toEqual(before);
 });
 
+test.each([
+  [{ kind: 'illustration', id: 'never-drawn' }, /never-drawn/],
+  [
+    { kind: 'photo', hash: '0'.repeat(64), thumbHash: '0'.repeat(64), author: 'Ayşe', licence: 'CC0' },
+    /Ayşe/,
+  ],
+])('a picture that does not exist is named', async (picture, name) => {
+  await expect(publish({ picture })).rejects.toMatchObject({
+    code: 'invalid_content',
+    message: expect.stringMatching(name),
+  });
+});
+
 test('two publications at once become two editions', async () => {
   const [one, other] = await Promise.all([publish(), publish()]);
   expect(Math.abs(one.number - other.number)).toBe(1);
