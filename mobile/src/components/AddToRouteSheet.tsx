@@ -11,7 +11,7 @@ export function AddToRouteSheet({ target, ...sheet }: SheetControl & { target: G
   return (
     <Sheet {...sheet} title={t('guide.addToRoute')}>
       <Boundary loading={<Spinner />}>
-        <RouteChooser {...sheet} target={target} />
+        <RouteChooser target={target} onClose={sheet.onClose} />
       </Boundary>
     </Sheet>
   );

@@ -1,35 +1,29 @@
-import type { Language } from '@periyol/shared/rules/languages';
-import type { ReactNode, Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import { RADIUS } from '../theme/tokens';
-import { themedStyles, useTheme } from '../theme/useTheme';
-import { Text, useTextStyle } from './Text';
+import { themedStyles } from '../theme/useTheme';
+import { Input, type InputProps } from './Input';
+import { Text } from './Text';
 
-interface Props extends TextInputProps {
+interface Props extends InputProps {
   label: string;
   hint?: string;
   error?: string;
-  language?: Language;
-  ref?: Ref<TextInput>;
 }
 
-export function Field({ label, hint, error, language, style, ...input }: Props): ReactNode {
+export function Field({ label, hint, error, style, ...input }: Props): ReactNode {
   const styles = useStyles();
-  const { colors, scheme } = useTheme();
-  const type = useTextStyle({ variant: 'prose', language });
   return (
     <View style={styles.field}>
       <Text variant="caption" color="secondary">
         {label}
       </Text>
-      <TextInput
+      <Input
         aria-label={label}
         aria-invalid={Boolean(error)}
-        keyboardAppearance={scheme}
-        placeholderTextColor={colors.secondary}
-        maxFontSizeMultiplier={2}
+
         {...input}
-        style={[type, styles.input, input.multiline && styles.tall, Boolean(error) && styles.invalid, style]}
+        style={[styles.input, input.multiline && styles.tall, Boolean(error) && styles.invalid, style]}
       />
       {error ? (
         <Text role="alert" variant="small" color="danger">

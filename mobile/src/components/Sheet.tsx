@@ -1,6 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, GUTTER, RADIUS } from '../theme/tokens';
@@ -29,12 +36,14 @@ export function Sheet({ open, onClose, onHidden, title, subtitle, children }: Pr
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const [inMs, outMs] = reducedMotion ? [1, 1] : [260, 180];
+  // onModalHide comes before iOS has dismissed the modal, and presenting anything then freezes the app.
+  const hiddenEvent = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
   return (
     <Modal
       aria-label={title}
       isVisible={open}
       onBackButtonPress={onClose}
-      onModalHide={() => onHidden?.()}
+      {...{ [hiddenEvent]: () => onHidden?.() }}
       customBackdrop={<Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />}
       backdropOpacity={0.55}
       deviceWidth={width}
@@ -46,7 +55,7 @@ export function Sheet({ open, onClose, onHidden, title, subtitle, children }: Pr
       style={styles.modal}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.holder}>
-        <Mirrored onAccessibilityEscape={onClose} style={styles.sheet}>
+        <Mirrored onAccessibilityEscape={onClose} style={[styles.sheet, !open && styles.leaving]}>
           <View style={styles.head}>
             <View style={styles.titles}>
               <Text role="heading" aria-level={2} variant="section">
@@ -84,6 +93,8 @@ const useStyles = themedStyles((colors) => ({
     borderTopRightRadius: RADIUS.banner,
     backgroundColor: colors.page,
   },
+  // A double tap must not act twice while the sheet slides away.
+  leaving: { pointerEvents: 'none' },
   head: {
     flexDirection: 'row',
     alignItems: 'center',

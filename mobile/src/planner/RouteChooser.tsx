@@ -8,7 +8,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { ListRow } from '../components/ListRow';
-import type { SheetControl } from '../components/Sheet';
 import { Text } from '../components/Text';
 import { useToast } from '../components/Toast';
 import { routesStore } from '../stores/routes';
@@ -17,7 +16,7 @@ import { stopFor, useAddFromGuide, type GuideTarget } from './useAddFromGuide';
 import { useRouteActions } from './useRoutes';
 import { dotted, useWording } from './useWording';
 
-export function RouteChooser({ target, open, onClose }: SheetControl & { target: GuideTarget }): ReactNode {
+export function RouteChooser({ target, onClose }: { target: GuideTarget; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const wording = useWording();
@@ -27,8 +26,6 @@ export function RouteChooser({ target, open, onClose }: SheetControl & { target:
   const addFromGuide = useAddFromGuide();
 
   const addTo = (chosen: Route | null, dayIndex: number): void => {
-    // The sheet still takes taps while it slides away.
-    if (!open) return;
     const { id, name } =
       chosen ?? add((stamps) => emptyRoute({ name: t('planner.defaultName'), startDate: null }, stamps));
     addFromGuide(target, id, dayIndex);

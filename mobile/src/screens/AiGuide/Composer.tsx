@@ -1,12 +1,12 @@
 import { MAX_QUESTION_CHARACTERS } from '@periyol/shared/rules/toolLimits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 import { isSendable } from '../../components/CountedField';
 import { IconButton } from '../../components/IconButton';
+import { Input } from '../../components/Input';
 import { Tag } from '../../components/Tag';
-import { Text, useTextStyle } from '../../components/Text';
-import { useTheme } from '../../theme/useTheme';
+import { Text } from '../../components/Text';
 import { useStyles } from './styles';
 
 interface Props {
@@ -22,8 +22,6 @@ interface Props {
 export function Composer({ text, remaining, canAsk, isWaiting, onChange, onSend }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { colors, scheme } = useTheme();
-  const type = useTextStyle({ variant: 'prose' });
   const isTooLong = text.length > MAX_QUESTION_CHARACTERS;
   const canSend = canAsk && isSendable(text, MAX_QUESTION_CHARACTERS);
   const allowance = remaining > 0 ? t('tools.ai.left', { count: remaining }) : t('tools.ai.noneLeft');
@@ -31,19 +29,17 @@ export function Composer({ text, remaining, canAsk, isWaiting, onChange, onSend 
     <>
       <Tag icon="information-outline" label={t('tools.ai.warning')} />
       <View style={styles.box}>
-        <TextInput
+        <Input
           aria-label={t('tools.ai.question')}
           aria-invalid={isTooLong}
           placeholder={t('tools.ai.question')}
-          placeholderTextColor={colors.secondary}
-          keyboardAppearance={scheme}
-          maxFontSizeMultiplier={2}
+
           enterKeyHint="send"
           readOnly={isWaiting}
           value={text}
           onChangeText={onChange}
           onSubmitEditing={canSend ? onSend : undefined}
-          style={[type, styles.input]}
+          style={styles.input}
         />
         <IconButton
           kind="primary"
