@@ -17,8 +17,9 @@ const {
 } = process.env as Record<string, string | undefined>;
 
 const isStoreBuild = APP_VARIANT === 'production';
-if (!API_URL || (isStoreBuild && !API_URL.startsWith('https://'))) {
-  throw new Error("Set API_URL to the backend's address. A production build needs an https one.");
+// Release builds refuse plain http, so every online feature would say that it needs internet.
+if (!API_URL || (APP_VARIANT !== 'development' && !API_URL.startsWith('https://'))) {
+  throw new Error("Set API_URL to the backend's address. Only a development build can do without https.");
 }
 
 // Each variant has its own id, so that they install side by side.
@@ -39,6 +40,9 @@ function permissionPrompts(language: string): [string, { ios: Record<string, str
   return [language === 'zh' ? 'zh-Hans' : language, { ios }];
 }
 
+// Finder leaves a .DS_Store in any folder that it has shown.
+const languages = readdirSync(LOCALES_FOLDER).filter((name) => !name.startsWith('.'));
+
 const config: ExpoConfig = {
   name: isStoreBuild ? 'Periyol' : `Periyol ${APP_VARIANT}`,
   slug: 'periyol',
@@ -47,7 +51,7 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  locales: Object.fromEntries(readdirSync(LOCALES_FOLDER).map(permissionPrompts)),
+  locales: Object.fromEntries(languages.map(permissionPrompts)),
   ios: {
     bundleIdentifier: appId,
     supportsTablet: true,
@@ -56,6 +60,8 @@ const config: ExpoConfig = {
   },
   android: {
     package: appId,
+    // A backup would take the stay, routes and install id to Google, beyond the reach of "Delete my data".
+    allowBackup: false,
     googleServicesFile: GOOGLE_SERVICES_JSON,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',

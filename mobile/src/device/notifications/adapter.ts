@@ -1,5 +1,6 @@
 import { BALLOON_ALERT_CHANNEL } from '@periyol/shared/rules/sectors';
 import * as Notifications from 'expo-notifications';
+import { accessOf } from '../permissionAccess';
 import type { NotificationsAdapter } from './types';
 
 // Without a handler, an alert that arrives while the app is open is not shown.
@@ -24,8 +25,7 @@ function isGranted({ status, ios }: Notifications.NotificationPermissionsStatus)
 export const adapter: NotificationsAdapter = {
   async access() {
     const permission = await Notifications.getPermissionsAsync();
-    if (isGranted(permission)) return 'granted';
-    return permission.canAskAgain ? 'unasked' : 'denied';
+    return accessOf({ ...permission, granted: isGranted(permission) });
   },
 
   async nameChannel(name) {

@@ -1,3 +1,5 @@
+import type { Access } from '../permissionAccess';
+
 export interface ScheduledAlert {
   /** In milliseconds. */
   at: number;
@@ -6,8 +8,7 @@ export interface ScheduledAlert {
 }
 
 export interface NotificationsAdapter {
-  /** `unasked` also covers a refusal after which the system will ask again. */
-  access(): Promise<'unasked' | 'granted' | 'denied'>;
+  access(): Promise<Access>;
   /** Creates or renames Android's channel, which must exist before the prompt and before any alert. */
   nameChannel(name: string): Promise<void>;
   requestAccess(): Promise<boolean>;

@@ -1,13 +1,10 @@
 import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
+import { accessOf } from '../permissionAccess';
 import type { PhotosAdapter } from './types';
 
 export const adapter: PhotosAdapter = {
-  async cameraAccess() {
-    const { granted, canAskAgain } = await ImagePicker.getCameraPermissionsAsync();
-    if (granted) return 'granted';
-    return canAskAgain ? 'unasked' : 'denied';
-  },
+  cameraAccess: async () => accessOf(await ImagePicker.getCameraPermissionsAsync()),
   async requestCameraAccess() {
     return (await ImagePicker.requestCameraPermissionsAsync()).granted ? 'granted' : 'denied';
   },

@@ -1,8 +1,8 @@
-export type CameraAccess = 'unasked' | 'granted' | 'denied';
+import type { Access } from '../permissionAccess';
 
 export interface PhotosAdapter {
-  cameraAccess(): Promise<CameraAccess>;
-  requestCameraAccess(): Promise<CameraAccess>;
+  cameraAccess(): Promise<Access>;
+  requestCameraAccess(): Promise<Access>;
   /** The address of the app's own copy of a photo. Null when the user cancels. */
   pick(source: 'camera' | 'gallery'): Promise<string | null>;
   /** Deletes that copy. A gallery's original is not touched. */

@@ -1,17 +1,18 @@
 import * as Speech from 'expo-speech';
+import { Platform } from 'react-native';
+import { chooseVoice } from './chooseVoice';
 import type { SpeechAdapter } from './types';
-
-const CANTONESE = /^zh[-_]HK/;
 
 export const adapter: SpeechAdapter = {
   async speak(text, language) {
-    // Both systems fall back to another language without an error, so the voice is chosen here.
-    const voice = (await Speech.getAvailableVoicesAsync()).find(
-      ({ language: tag }) => tag.split(/[-_]/)[0]?.replace(/^in$/, 'id') === language && !CANTONESE.test(tag),
-    );
+    // Both systems fall back to another language without an error, so the voice is looked for here.
+    const voice = chooseVoice(await Speech.getAvailableVoicesAsync(), language);
     if (!voice) return false;
+    // iOS lists novelty voices among the rest. Given only the tag, it takes the standard one.
+    const choice =
+      Platform.OS === 'ios' ? { language: voice.language } : { language, voice: voice.identifier };
     await Speech.stop();
-    Speech.speak(text, { language, voice: voice.identifier, rate: 0.9, useApplicationAudioSession: false });
+    Speech.speak(text, { ...choice, rate: 0.9, useApplicationAudioSession: false });
     return true;
   },
 };

@@ -1,25 +1,10 @@
-import type { Language } from '@periyol/shared/rules/languages';
 import {
   ExpoSpeechRecognitionModule as Recogniser,
   type ExpoSpeechRecognitionErrorCode,
 } from 'expo-speech-recognition';
+import { SPOKEN_TAGS } from '../languageTags';
+import { accessOf } from '../permissionAccess';
 import type { ListeningFault, SpeechRecognitionAdapter } from './types';
-
-const LOCALES: Record<Language, string> = {
-  en: 'en-US',
-  tr: 'tr-TR',
-  de: 'de-DE',
-  fr: 'fr-FR',
-  es: 'es-ES',
-  it: 'it-IT',
-  pt: 'pt-BR',
-  ru: 'ru-RU',
-  zh: 'zh-CN',
-  ja: 'ja-JP',
-  ko: 'ko-KR',
-  id: 'id-ID',
-  ar: 'ar-SA',
-};
 
 const FAULTS: Partial<Record<ExpoSpeechRecognitionErrorCode, ListeningFault>> = {
   'not-allowed': 'denied',
@@ -32,9 +17,7 @@ const FAULTS: Partial<Record<ExpoSpeechRecognitionErrorCode, ListeningFault>> = 
 export const adapter: SpeechRecognitionAdapter = {
   async access() {
     if (!Recogniser.isRecognitionAvailable()) return 'missing';
-    const { granted, canAskAgain } = await Recogniser.getPermissionsAsync();
-    if (granted) return 'granted';
-    return canAskAgain ? 'unasked' : 'denied';
+    return accessOf(await Recogniser.getPermissionsAsync());
   },
   async requestAccess() {
     return (await Recogniser.requestPermissionsAsync()).granted ? 'granted' : 'denied';
@@ -59,7 +42,7 @@ export const adapter: SpeechRecognitionAdapter = {
       }),
     ];
     Recogniser.start({
-      lang: LOCALES[language],
+      lang: SPOKEN_TAGS[language],
       interimResults: true,
       continuous: true,
       addsPunctuation: true,

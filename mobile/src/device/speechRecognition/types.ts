@@ -1,7 +1,8 @@
 import type { Language } from '@periyol/shared/rules/languages';
+import type { Access } from '../permissionAccess';
 
 /** `missing` is a phone with no recogniser, as many without Google's services are. */
-export type MicrophoneAccess = 'unasked' | 'granted' | 'denied' | 'missing';
+export type MicrophoneAccess = Access | 'missing';
 
 export type ListeningFault = 'denied' | 'missing' | 'language' | 'silence' | 'failed';
 
