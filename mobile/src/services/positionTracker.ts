@@ -3,6 +3,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LocationAccess } from '../device/location/types';
 import { perApp } from './perApp';
 
+/** Android's quick settings switch location on without leaving the app, and nothing reports it. */
+const RECHECK_MS = 3000;
+
 interface Tracking {
   access: LocationAccess | 'checking';
   fix: Fix | null;
@@ -26,14 +29,23 @@ export const positionTracker = perApp(({ loadAdapter, clock }): PositionTracker 
     state.setState({ searchingSince: clock.now() });
     const location = await loadAdapter('location');
     const access = await location.access();
-    if (access !== 'on') return state.setState({ access, fix: null });
+    if (access !== 'on') {
+      state.setState({ access, fix: null });
+      const timer = access === 'off' ? setTimeout(rewatch, RECHECK_MS) : undefined;
+      return () => clearTimeout(timer);
+    }
     state.setState({ access });
     // Not awaited, since it can hang. Without it the watch still brings a fix.
     location.lastKnown().then(
       (last) => state.setState(({ fix }) => ({ fix: last && (!fix || last.at > fix.at) ? last : fix })),
       () => undefined,
     );
-    return location.watch((fix) => state.setState({ fix }));
+    let previous: Fix | undefined;
+    return location.watch((fix) => {
+      // The first may be a kept one. Later ones are live, however far the phone's clock is from the satellites'.
+      state.setState({ fix: previous && fix.at > previous.at ? { ...fix, at: clock.now() } : fix });
+      previous = fix;
+    });
   }
 
   function rewatch(): void {

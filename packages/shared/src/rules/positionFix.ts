@@ -9,6 +9,7 @@ export interface Fix extends Point {
 /** How long to wait for a fix, and how long one counts as the present position. */
 export const FIX_PATIENCE_MS = 30_000;
 
+/** Either side of now, so that a phone whose clock is behind does not take an old fix for the present one. */
 export function isStaleFix(fix: Fix, now: Date): boolean {
-  return now.getTime() - fix.at.getTime() > FIX_PATIENCE_MS;
+  return Math.abs(now.getTime() - fix.at.getTime()) > FIX_PATIENCE_MS;
 }
