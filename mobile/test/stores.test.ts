@@ -115,3 +115,14 @@ test('a wipe leaves only the kept stores, even if a late reply tries to write', 
   await stores.open({ ...names, key: 'lastValues' }).update(() => ['late']);
   expect([...storage.values.keys()]).toEqual(['periyol.pendingDeletions']);
 });
+
+test('a wipe that fails part-way keeps the settings, and later changes are still saved', async () => {
+  const storage = memoryStorage({ routes: ['A'], stay: {}, settings: { firstRunDone: true } });
+  const { removeItem } = storage;
+  storage.removeItem = (key) => (key === 'periyol.stay' ? Promise.reject(new Error('I/O')) : removeItem(key));
+  const { stores, add } = open(storage);
+  await expect(stores.wipe()).rejects.toThrow('I/O');
+  expect(storage.read('settings')).toEqual({ firstRunDone: true });
+  await add('B');
+  expect(await afterRestart(storage)).toContain('B');
+});

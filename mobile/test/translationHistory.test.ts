@@ -41,3 +41,9 @@ test('the oldest short translations make room too', () => {
   const kept = Array.from({ length: 150 }, (_, number) => job(number, '네')).reduce(withJob, []);
   expect([kept.length, kept[0].id, kept.at(-1).id]).toEqual([MAX_SAVED_TRANSLATIONS, '149', '50']);
 });
+
+test('a translation made after the clock was set back is kept in a full history', () => {
+  const full = Array.from({ length: MAX_SAVED_TRANSLATIONS }, (_, number) => job(number + 10, '네'));
+  const ids = withJob(full, job(1, '네')).map(({ id }) => id);
+  expect([ids.length, ...ids.slice(-2)]).toEqual([MAX_SAVED_TRANSLATIONS, '11', '1']);
+});

@@ -3,12 +3,12 @@ import { useServices } from '../services/context';
 import { perApp } from '../services/perApp';
 import { settingsStore } from '../stores/settings';
 
+export function clientFor(baseUrl: string, installId: string): PeriyolClient {
+  return createPeriyolClient({ baseUrl, fetch: (url, init) => fetch(url, init), installId });
+}
+
 export const apiOf = perApp(({ apiUrl, stores }) =>
-  createPeriyolClient({
-    baseUrl: apiUrl,
-    fetch: (url, init) => fetch(url, init),
-    installId: stores.open(settingsStore).state.getState().installId,
-  }),
+  clientFor(apiUrl, stores.open(settingsStore).state.getState().installId),
 );
 
 export function useApi(): PeriyolClient {

@@ -1,5 +1,5 @@
-import { createPeriyolClient } from '@periyol/shared/client';
 import { cancelAllAlerts } from '../alerts/cancelAllAlerts';
+import { clientFor } from '../api/useApi';
 import { deletePack } from '../pack/deletePack';
 import { pendingDeletionsStore } from '../stores/pendingDeletions';
 import { settingsStore } from '../stores/settings';
@@ -26,11 +26,7 @@ export async function sendDeletionRequests({ apiUrl, stores }: Services): Promis
   const pending = stores.open(pendingDeletionsStore);
   for (const installId of pending.state.getState()) {
     // Sent under the old id alone, so that nothing links it to the new one.
-    await createPeriyolClient({
-      baseUrl: apiUrl,
-      fetch: (url, init) => fetch(url, init),
-      installId,
-    }).deletion.request();
+    await clientFor(apiUrl, installId).deletion.request();
     await pending.update((ids) => ids.filter((id) => id !== installId));
   }
 }

@@ -49,12 +49,19 @@ export function createStores(device: Pick<Device, 'storage' | 'system'>): Stores
       for (const key of unsaved) void opened.get(key)?.update((value) => value);
     },
     async wipe(keep = []) {
-      const slots = STORE_KEYS.filter((key) => !keep.includes(key)).flatMap((key) =>
-        Object.values(slotsOf(key)),
-      );
+      // Settings go last, so that a wipe that is cut short never opens on First run as if it had finished.
+      const slots = STORE_KEYS.filter((key) => !keep.includes(key))
+        .sort((a, b) => Number(a === 'settings') - Number(b === 'settings'))
+        .flatMap((key) => Object.values(slotsOf(key)));
       for (const slot of slots) erased.add(slot);
-      await Promise.all([...opened.values()].map((store) => store.settled()));
-      await Promise.all(slots.map((slot) => storage.removeItem(slot)));
+      try {
+        await Promise.all([...opened.values()].map((store) => store.settled()));
+        for (const slot of slots) await storage.removeItem(slot);
+      } catch (error) {
+        // The app runs on, so what is saved from now on has to be kept.
+        erased.clear();
+        throw error;
+      }
     },
   };
 }

@@ -6,17 +6,19 @@ export const MAX_SAVED_TRANSLATIONS = 100;
 // At three bytes a character this is under half of the 2 MB that Android can read back.
 const MAX_CHARACTERS = 300_000;
 
-function capped(jobs: TranslationJob[]): TranslationJob[] {
-  let characters = 0;
-  return jobs
-    .sort((a, b) => b.createdAt.localeCompare(a.createdAt))
-    .slice(0, MAX_SAVED_TRANSLATIONS)
-    .filter((job, index) => (characters += JSON.stringify(job).length) <= MAX_CHARACTERS || index === 0);
+function newestFirst(a: TranslationJob, b: TranslationJob): number {
+  return Date.parse(b.createdAt) - Date.parse(a.createdAt);
 }
 
-/** Adds a job or replaces the one with its id. The oldest make room. */
+/** Adds a job or replaces the one with its id. The oldest others make room, even if the clock was set back. */
 export function withJob(jobs: TranslationJob[], job: TranslationJob): TranslationJob[] {
-  return capped([job, ...jobs.filter(({ id }) => id !== job.id)]);
+  let characters = JSON.stringify(job).length;
+  const others = jobs
+    .filter(({ id }) => id !== job.id)
+    .sort(newestFirst)
+    .slice(0, MAX_SAVED_TRANSLATIONS - 1)
+    .filter((other) => (characters += JSON.stringify(other).length) <= MAX_CHARACTERS);
+  return [job, ...others].sort(newestFirst);
 }
 
 /** Newest first. */
