@@ -1,6 +1,9 @@
+import { toAsciiDigits } from '@periyol/shared/rules/digits';
 import type { Language } from '@periyol/shared/rules/languages';
+import { memoize } from '@periyol/shared/rules/memoize';
 import { MINUTE_MS, type PlainDate } from '@periyol/shared/rules/plainDate';
 import type { TFunction } from 'i18next';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from './useLanguage';
 
@@ -30,26 +33,23 @@ export interface Format {
   list: (items: string[]) => string;
 }
 
-function memoize<Key, T>(make: (key: Key) => T): (key: Key) => T {
-  const made = new Map<Key, T>();
-  return (key) => made.get(key) ?? (made.set(key, make(key)).get(key) as T);
-}
+const numberFormat = memoize(
+  (locale: string, maximumFractionDigits: number) => new Intl.NumberFormat(locale, { maximumFractionDigits }),
+);
+
+// A plain date parses as midnight UTC, so reading it in UTC gives the same day in every zone.
+const dateFormat = memoize(
+  (locale: string, style: keyof typeof DATE_STYLES) =>
+    new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: 'UTC' }),
+);
 
 export function createFormat(language: Language, t: TFunction): Format {
   const locale = LOCALES[language] ?? language;
-  const numbers = memoize(
-    (maximumFractionDigits: number) => new Intl.NumberFormat(locale, { maximumFractionDigits }),
-  );
-  // A plain date parses as midnight UTC, so reading it in UTC gives the same day in every zone.
-  const dates = memoize(
-    (style: keyof typeof DATE_STYLES) =>
-      new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: 'UTC' }),
-  );
-
   const format: Format = {
     locale,
-    number: (value, maxDecimals = 0) => numbers(maxDecimals).format(value),
-    date: (date, style = 'short') => dates(style).format(new Date(date)),
+    // Hermes on iOS cannot be told which digits to use.
+    number: (value, maxDecimals = 0) => toAsciiDigits(numberFormat(locale, maxDecimals).format(value)),
+    date: (date, style = 'short') => toAsciiDigits(dateFormat(locale, style).format(new Date(date))),
     sourceDate(date) {
       if (date === null) return t('common.undated');
       if (date.length === 'YYYY'.length) return date;
@@ -89,14 +89,8 @@ export function createFormat(language: Language, t: TFunction): Format {
   return format;
 }
 
-const formats = new Map<Language, Format>();
-
-function formatFor(language: Language, t: TFunction): Format {
-  const format = formats.get(language) ?? createFormat(language, t);
-  formats.set(language, format);
-  return format;
-}
-
 export function useFormat(): Format {
-  return formatFor(useLanguage(), useTranslation().t);
+  const language = useLanguage();
+  const { t } = useTranslation();
+  return useMemo(() => createFormat(language, t), [language, t]);
 }

@@ -1,10 +1,16 @@
 import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
-import { REGION_ZONE, type PlainDate } from './plainDate';
+import { memoize } from './memoize';
+import { HOUR_MS, REGION_ZONE, type PlainDate } from './plainDate';
+
+// Each lookup formats a date several times, which on a phone is a native call, and one screen makes hundreds.
+const offsetInHour = memoize((hour: number) => getTimezoneOffset(REGION_ZONE, new Date(hour * HOUR_MS)));
+const instantOf = memoize((wallTime: string) => fromZonedTime(wallTime, REGION_ZONE).getTime());
 
 // Shifted in UTC, because formatting through the phone's own zone is an hour out in that zone's summer-time gap.
 function wallClock(instant: Date): string {
-  return new Date(instant.getTime() + getTimezoneOffset(REGION_ZONE, instant)).toISOString();
+  const ms = instant.getTime();
+  return new Date(ms + offsetInHour(Math.floor(ms / HOUR_MS))).toISOString();
 }
 
 export function istanbulDate(instant: Date): PlainDate {
@@ -17,5 +23,5 @@ export function istanbulTime(instant: Date): string {
 }
 
 export function istanbulInstant(date: PlainDate, time: string): Date {
-  return fromZonedTime(`${date}T${time}:00`, REGION_ZONE);
+  return new Date(instantOf(`${date}T${time}:00`));
 }
