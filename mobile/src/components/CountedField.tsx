@@ -25,7 +25,8 @@ export function CountedField({ limit, ...field }: Props): ReactNode {
   const error = length > limit ? t('tools.tooLong', { limit: format.number(limit) }) : undefined;
   return (
     <View>
-      <Field multiline error={error} {...field} />
+      {/* It grows instead of scrolling, so that iOS scrolls the page to keep the caret above the keyboard. */}
+      <Field multiline scrollEnabled={false} error={error} {...field} />
       <View style={styles.foot}>
         <Text variant="small" color={error ? 'danger' : 'secondary'} language="en">
           {`${format.number(length)} / ${format.number(limit)}`}

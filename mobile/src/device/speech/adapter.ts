@@ -12,7 +12,12 @@ export const adapter: SpeechAdapter = {
     const choice =
       Platform.OS === 'ios' ? { language: voice.language } : { language, voice: voice.identifier };
     await Speech.stop();
-    Speech.speak(text, { ...choice, rate: 0.9, useApplicationAudioSession: false });
+    // Android says nothing at all of a text that is too long.
+    Speech.speak(text.slice(0, Speech.maxSpeechInputLength), {
+      ...choice,
+      rate: 0.9,
+      useApplicationAudioSession: false,
+    });
     return true;
   },
 };

@@ -1,3 +1,4 @@
+import { stop as stopSpeaking } from 'expo-speech';
 import {
   ExpoSpeechRecognitionModule as Recogniser,
   type ExpoSpeechRecognitionErrorCode,
@@ -41,6 +42,8 @@ export const adapter: SpeechRecognitionAdapter = {
         on.end(transcript ? { transcript } : { fault });
       }),
     ];
+    // The last translation may still be playing, and would be heard as the speaker's words.
+    void stopSpeaking();
     Recogniser.start({
       lang: SPOKEN_TAGS[language],
       interimResults: true,
