@@ -1,6 +1,7 @@
 import type { Posting } from '@periyol/shared/rules/balloonFlag';
 import { istanbulTime } from '@periyol/shared/rules/istanbulTime';
 import { useTranslation } from 'react-i18next';
+import { dotted } from '../i18n/dotted';
 import { useMoment } from '../i18n/useMoment';
 import type { FlagStatus } from './useFlagStatus';
 
@@ -34,12 +35,10 @@ export function useFlagWords(): FlagWords {
       }
     },
     caption: ({ headline, checkedAt }) =>
-      [
+      dotted(
         headline.kind === 'pending' && t('balloons.usuallyPosted'),
         headline.posting && times(headline.posting),
         checkedAt && t('balloons.checked', { time: moment(checkedAt) }),
-      ]
-        .filter(Boolean)
-        .join(' · '),
+      ),
   };
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFlagStatus } from '../balloons/useFlagStatus';
 import { useFlagWords } from '../balloons/useFlagWords';
+import { dotted } from '../i18n/dotted';
 import { FLAG_LOOKS } from './FlagPill';
 import { ListRow } from './ListRow';
 
@@ -14,14 +15,14 @@ export function FlagHeadline(): ReactNode {
   const words = useFlagWords();
   const { kind, posting } = status.headline;
   const isCurrent = posting && kind !== 'lastSeen' && kind !== 'wasPermitted';
-  const caption = [words.caption(status), status.query.problem && t('online.needsInternet')];
+  const caption = dotted(words.caption(status), status.query.problem && t('online.needsInternet'));
 
   return (
     <ListRow
       icon="airballoon"
       color={isCurrent ? FLAG_LOOKS[posting.flag].tone : undefined}
       title={words.title(status)}
-      caption={caption.filter(Boolean).join(' · ') || undefined}
+      caption={caption || undefined}
       onPress={() => navigation.navigate('Tabs', { screen: 'Balloons' }, { pop: true })}
     />
   );

@@ -14,9 +14,10 @@ import { useToast } from '../components/Toast';
 import { TRAVEL_MODE_ICONS } from '../components/travelModeIcons';
 import { useHaptics } from '../hooks/useHaptics';
 import { useSheet } from '../hooks/useSheet';
+import { dotted } from '../i18n/dotted';
 import { StopWarnings } from './StopWarnings';
 import { useRouteActions } from './useRoutes';
-import { dotted, useWording } from './useWording';
+import { useWording } from './useWording';
 
 export function NextStop({
   routeId,

@@ -6,10 +6,10 @@ import { ChoiceField } from '../components/form/ChoiceField';
 import { Sheet } from '../components/Sheet';
 import { Spinner } from '../components/Spinner';
 import { useSheet } from '../hooks/useSheet';
+import { dotted } from '../i18n/dotted';
 import { Boundary } from '../loading/Boundary';
 import { PointPicker } from './PointPicker';
 import { usePlanning } from './usePlanning';
-import { dotted } from './useWording';
 
 interface Props {
   value: Point | null | undefined;

@@ -10,11 +10,12 @@ import { Card } from '../components/Card';
 import { ListRow } from '../components/ListRow';
 import { Text } from '../components/Text';
 import { useToast } from '../components/Toast';
+import { dotted } from '../i18n/dotted';
 import { routesStore } from '../stores/routes';
 import { useStored } from '../stores/useStored';
 import { stopFor, useAddFromGuide, type GuideTarget } from './useAddFromGuide';
 import { useRouteActions } from './useRoutes';
-import { dotted, useWording } from './useWording';
+import { useWording } from './useWording';
 
 export function RouteChooser({ target, onClose }: { target: GuideTarget; onClose: () => void }): ReactNode {
   const { t } = useTranslation();

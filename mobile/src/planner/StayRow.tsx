@@ -2,9 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../components/ListRow';
+import { dotted } from '../i18n/dotted';
 import { stayStore } from '../stores/stay';
 import { useStored } from '../stores/useStored';
-import { dotted, useWording } from './useWording';
+import { useWording } from './useWording';
 
 export function StayRow(): ReactNode {
   const { t } = useTranslation();

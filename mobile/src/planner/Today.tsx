@@ -11,11 +11,12 @@ import { FlagHeadline } from '../components/FlagHeadline';
 import { ListRow } from '../components/ListRow';
 import { Tag } from '../components/Tag';
 import { Text } from '../components/Text';
+import { dotted } from '../i18n/dotted';
 import { Boundary } from '../loading/Boundary';
 import { GUTTER } from '../theme/tokens';
 import { NextStop } from './NextStop';
 import { useSchedule } from './usePlanning';
-import { dotted, useWording } from './useWording';
+import { useWording } from './useWording';
 
 export function Today({ route, dayIndex, now }: { route: Route; dayIndex: number; now: Date }): ReactNode {
   const { t } = useTranslation();

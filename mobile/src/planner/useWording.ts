@@ -2,6 +2,7 @@ import { clockTime, dayOffset } from '@periyol/shared/rules/dayClock';
 import type { DaySchedule, Leg, TimedVisit } from '@periyol/shared/rules/daySchedule';
 import type { PlainDate } from '@periyol/shared/rules/plainDate';
 import { useTranslation } from 'react-i18next';
+import { dotted } from '../i18n/dotted';
 import { useFormat } from '../i18n/useFormat';
 
 interface Wording {
@@ -12,11 +13,6 @@ interface Wording {
   leg: (leg: Pick<Leg, 'minutes' | 'isRoadTime'>) => string;
   stops: (days: DaySchedule[]) => string;
   totals: (days: DaySchedule[]) => [visit: string, travel: string];
-}
-
-/** Joins the parts that are there with a middle dot. */
-export function dotted(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
 }
 
 /** The phrases that the planner's screens and its shared text have in common. */

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSpeak } from '../../hooks/useSpeak';
+import { dotted } from '../../i18n/dotted';
 import { RADIUS, TARGET } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 import { Cover } from '../Cover';
@@ -41,7 +42,7 @@ export function EntryPage({ title, eyebrow, entry, children }: Props): ReactNode
   return (
     <Screen title={title} hero={hero}>
       <View style={styles.names}>
-        <Eyebrow>{eyebrow.filter(Boolean).join(' · ')}</Eyebrow>
+        <Eyebrow>{dotted(...eyebrow)}</Eyebrow>
         <Text role="heading" aria-level={2} variant="title">
           {names}
         </Text>

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Point } from '@periyol/shared/rules/geo';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSheet } from '../../hooks/useSheet';
 import { Boundary } from '../../loading/Boundary';
-import { AddToRouteSheet } from '../AddToRouteSheet';
+import { AddToRouteSheet } from '../../planner/AddToRouteSheet';
 import { Button } from '../Button';
 import { DirectionsSheet } from '../DirectionsSheet';
 
@@ -14,19 +15,18 @@ interface Site {
 
 export function AddToRouteButton({ site, primary = true }: { site: Site; primary?: boolean }): ReactNode {
   const { t } = useTranslation();
-  // Null until first asked for, so that reading a page does not load the planner.
-  const [open, setOpen] = useState<boolean | null>(null);
+  const sheet = useSheet();
   return (
     <>
       <Button
         kind={primary ? 'primary' : 'outlined'}
         icon="plus"
         label={t('guide.addToRoute')}
-        onPress={() => setOpen(true)}
+        onPress={() => sheet.show()}
       />
-      {open !== null && (
+      {sheet.wasShown && (
         <Boundary>
-          <AddToRouteSheet target={site} open={open} onClose={() => setOpen(false)} />
+          <AddToRouteSheet target={site} {...sheet.control} />
         </Boundary>
       )}
     </>
@@ -35,11 +35,11 @@ export function AddToRouteButton({ site, primary = true }: { site: Site; primary
 
 export function DirectionsButton(destination: { name: string; to: Point; roughPin?: boolean }): ReactNode {
   const { t } = useTranslation();
-  const [open, setOpen] = useState(false);
+  const sheet = useSheet();
   return (
     <>
-      <Button icon="directions" label={t('guide.directions.title')} onPress={() => setOpen(true)} />
-      <DirectionsSheet {...destination} open={open} onClose={() => setOpen(false)} />
+      <Button icon="directions" label={t('guide.directions.title')} onPress={() => sheet.show()} />
+      <DirectionsSheet {...destination} {...sheet.control} />
     </>
   );
 }

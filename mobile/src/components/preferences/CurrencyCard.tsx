@@ -1,5 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSheet } from '../../hooks/useSheet';
 import { Boundary } from '../../loading/Boundary';
 import { laterPart } from '../../loading/laterPart';
 import { useSetting } from '../../stores/settings';
@@ -11,19 +12,18 @@ const CurrencySheet = laterPart('CurrencySheet');
 export function CurrencyCard(): ReactNode {
   const { t } = useTranslation();
   const chosen = useSetting('homeCurrency');
-  // Null until first asked for, so that First run does not wait for the sheet's code.
-  const [open, setOpen] = useState<boolean | null>(null);
+  const sheet = useSheet();
   return (
     <Card title={t('settings.currency.title')}>
       <ListRow
         icon="cash-multiple"
         title={`${t(`currencies.${chosen}`)} · ${chosen}`}
         caption={t('settings.currency.why')}
-        onPress={() => setOpen(true)}
+        onPress={() => sheet.show()}
       />
-      {open !== null && (
+      {sheet.wasShown && (
         <Boundary>
-          <CurrencySheet open={open} onClose={() => setOpen(false)} />
+          <CurrencySheet {...sheet.control} />
         </Boundary>
       )}
     </Card>

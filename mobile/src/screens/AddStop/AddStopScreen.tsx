@@ -14,13 +14,13 @@ import { Screen } from '../../components/Screen';
 import { Tile } from '../../components/Tile';
 import { useListing } from '../../guide/useGuide';
 import { useGuideSearch } from '../../guide/useGuideSearch';
+import { dotted } from '../../i18n/dotted';
 import { useFormat } from '../../i18n/useFormat';
 import type { ScreenProps } from '../../navigation/types';
 import { SiteRow } from '../../planner/SiteRow';
 import { stopFor, useAddFromGuide, type GuideTarget } from '../../planner/useAddFromGuide';
 import { usePlanning } from '../../planner/usePlanning';
 import { useRouteActions, useSavedRoute } from '../../planner/useRoutes';
-import { dotted } from '../../planner/useWording';
 import { styles } from './styles';
 
 const OWN_KINDS = [

@@ -1,14 +1,13 @@
-import { addDays } from '@periyol/shared/rules/plainDate';
+import { addDays, WEEK } from '@periyol/shared/rules/plainDate';
 import type { OpeningPeriod } from '@periyol/shared/schemas/place';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Citation } from '../../components/entry/Citation';
 import { Text } from '../../components/Text';
+import { dotted } from '../../i18n/dotted';
 import { useFormat } from '../../i18n/useFormat';
 import { useStyles } from './styles';
-
-const WEEK = ['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'] as const;
 
 // A leap year that began on a Monday, from which any weekday or day of the year can be named.
 const SAMPLE_YEAR = '2024';
@@ -24,13 +23,11 @@ export function Periods({ periods, quoted }: { periods: OpeningPeriod[]; quoted?
     const days = WEEK.flatMap((day, index) =>
       weekdays?.includes(day) ? format.date(addDays(`${SAMPLE_YEAR}-01-01`, index), 'dayName') : [],
     );
-    return [
+    return dotted(
       span ?? t(`guide.hours.season.${season}`),
       days.length === WEEK.length ? t('guide.hours.daily') : format.list(days),
       lastEntry && t('guide.hours.lastEntry', { time: lastEntry }),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    );
   }
 
   return periods.map((period, index) => (

@@ -6,9 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { LargeCard } from '../../components/LargeCard';
 import { useGuide } from '../../guide/useGuide';
+import { dotted } from '../../i18n/dotted';
 import { previewPlan } from '../../planner/previewPlan';
 import { useAddReadyPlan } from '../../planner/useAddReadyPlan';
-import { dotted, useWording } from '../../planner/useWording';
+import { useWording } from '../../planner/useWording';
 
 // Lilac is kept for the visitor's own routes.
 const PASTELS = ['apricot', 'sky', 'sage', 'rose'] as const;

@@ -1,4 +1,5 @@
 import { istanbulDate } from '@periyol/shared/rules/istanbulTime';
+import { MINUTE_MS } from '@periyol/shared/rules/plainDate';
 import { routeTiming, type RouteTiming } from '@periyol/shared/rules/routeDates';
 import type { Route } from '@periyol/shared/schemas/route';
 import { useNavigation } from '@react-navigation/native';
@@ -8,8 +9,9 @@ import { useTranslation } from 'react-i18next';
 import { DAWN_BALLOONS } from '../../components/Cover';
 import { LargeCard } from '../../components/LargeCard';
 import { useNow } from '../../hooks/useNow';
+import { dotted } from '../../i18n/dotted';
 import { useSchedule } from '../../planner/usePlanning';
-import { dotted, useWording } from '../../planner/useWording';
+import { useWording } from '../../planner/useWording';
 
 const STATUS_COLORS = {
   undated: 'secondary',
@@ -29,7 +31,7 @@ export function SavedRouteCard({ route }: { route: Route }): ReactNode {
   const navigation = useNavigation();
   const wording = useWording();
   const days = useSchedule(route);
-  const timing = routeTiming(route, istanbulDate(useNow(60_000)));
+  const timing = routeTiming(route, istanbulDate(useNow(MINUTE_MS)));
   const firstPlace = days.flatMap(({ visits }) => visits).find(({ place }) => place)?.place;
   return (
     <LargeCard

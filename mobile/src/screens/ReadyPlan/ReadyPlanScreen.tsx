@@ -8,13 +8,14 @@ import { Hero } from '../../components/Hero';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useGuide } from '../../guide/useGuide';
+import { dotted } from '../../i18n/dotted';
 import type { ScreenProps } from '../../navigation/types';
 import { DayMapPreview } from '../../planner/DayMapPreview';
 import { DayTotals } from '../../planner/DayTotals';
 import { previewPlan } from '../../planner/previewPlan';
 import { SiteRow } from '../../planner/SiteRow';
 import { useAddReadyPlan } from '../../planner/useAddReadyPlan';
-import { dotted, useWording } from '../../planner/useWording';
+import { useWording } from '../../planner/useWording';
 
 export function ReadyPlanScreen({ route: { params }, navigation }: ScreenProps<'ReadyPlan'>): ReactNode {
   const { t } = useTranslation();

@@ -12,9 +12,10 @@ import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useGuide } from '../../guide/useGuide';
 import { useSheet } from '../../hooks/useSheet';
+import { dotted } from '../../i18n/dotted';
 import { useFormat } from '../../i18n/useFormat';
 import { useLanguage } from '../../i18n/useLanguage';
-import { dotted, useWording } from '../../planner/useWording';
+import { useWording } from '../../planner/useWording';
 import { PassAdvice } from './PassAdvice';
 import { useStyles } from './styles';
 

@@ -6,8 +6,8 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
+import { dotted } from '../../i18n/dotted';
 import { useLanguage } from '../../i18n/useLanguage';
-import { dotted } from '../../planner/useWording';
 
 export function PassAdvice({ verdict, onAbout }: { verdict: PassVerdict; onAbout: () => void }): ReactNode {
   const { t } = useTranslation();

@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
+import { dotted } from '../../i18n/dotted';
 import { useFormat } from '../../i18n/useFormat';
-import { dotted } from '../../planner/useWording';
 
 export function RideRow({ ride: { link, from, to, sourceDate } }: { ride: Ride }): ReactNode {
   const { t } = useTranslation();

@@ -10,8 +10,9 @@ import { ListRow } from '../../components/ListRow';
 import { useToast } from '../../components/Toast';
 import { useLinks } from '../../hooks/useLinks';
 import type { SheetState } from '../../hooks/useSheet';
+import { dotted } from '../../i18n/dotted';
 import { useSchedule } from '../../planner/usePlanning';
-import { dotted, useWording } from '../../planner/useWording';
+import { useWording } from '../../planner/useWording';
 import { useServices } from '../../services/context';
 
 const MIME_TYPES = { 'periyol.json': 'application/json', ics: 'text/calendar' };

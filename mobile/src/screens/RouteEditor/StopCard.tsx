@@ -8,8 +8,9 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
+import { dotted } from '../../i18n/dotted';
 import { StopWarnings } from '../../planner/StopWarnings';
-import { dotted, useWording } from '../../planner/useWording';
+import { useWording } from '../../planner/useWording';
 import { useFormat } from '../../i18n/useFormat';
 import { useStyles } from './styles';
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AlertSettings } from '../../alerts/AlertSettings';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { PackCard } from '../../components/pack/PackCard';
@@ -7,7 +8,6 @@ import { Preferences } from '../../components/preferences/Preferences';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/types';
 import { AiGuideSetting } from './AiGuideSetting';
-import { AlertSettings } from './AlertSettings';
 import { DataSettings } from './DataSettings';
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {

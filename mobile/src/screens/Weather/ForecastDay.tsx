@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../components/Text';
+import { dotted } from '../../i18n/dotted';
 import { useFormat } from '../../i18n/useFormat';
 import { useMeasure } from '../../i18n/useMeasure';
 import { SkyIcon } from './SkyIcon';
@@ -18,11 +19,11 @@ export function ForecastDay({ day, today }: { day: Weather['days'][number]; toda
   const sky = skyOf(day.code);
   const names = { [today]: t('weather.today'), [addDays(today, 1)]: t('balloons.tomorrow') };
   const [low, high] = [measure(day.lowC, 'celsius'), measure(day.highC, 'celsius')];
-  const details = [
+  const details = dotted(
     sky && t(`weather.sky.${sky}`),
-    day.rainMm && measure(day.rainMm, 'mm'),
+    Boolean(day.rainMm) && measure(day.rainMm, 'mm'),
     day.windKmh !== null && `${t('weather.wind')} ${measure(day.windKmh, 'kmh')}`,
-  ];
+  );
 
   return (
     <View style={[styles.row, styles.day]}>
@@ -30,7 +31,7 @@ export function ForecastDay({ day, today }: { day: Weather['days'][number]; toda
       <View accessible style={styles.words}>
         <Text variant="label">{names[day.date] ?? format.date(day.date, 'weekday')}</Text>
         <Text variant="small" color="secondary">
-          {details.filter(Boolean).join(' · ')}
+          {details}
         </Text>
       </View>
       <View accessible role="img" aria-label={t('weather.range', { low, high })}>

@@ -1,10 +1,9 @@
 import type { Hours, OpeningPeriod } from '../schemas/place';
 import { clockTime, dayOffset } from './dayClock';
-import { addDays, type PlainDate } from './plainDate';
+import { addDays, WEEK, type PlainDate } from './plainDate';
 
 export type Admission = 'open' | 'closed' | 'pastLastEntry' | 'mayBeClosed' | 'unknown';
 
-const WEEKDAYS = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
 // A season without dates is ruled out only in the months that nobody would count in it.
 const MONTHS_OUTSIDE: Partial<Record<OpeningPeriod['season'], string[]>> = {
   summer: ['12', '01', '02'],
@@ -18,7 +17,7 @@ function mayApply({ dates, season }: OpeningPeriod, date: PlainDate): boolean {
 }
 
 function admissionBy(timetable: OpeningPeriod[], date: PlainDate | null, time: string): Admission {
-  const weekday = date && WEEKDAYS[new Date(date).getUTCDay()];
+  const weekday = date && WEEK.at(new Date(date).getUTCDay() - 1);
   const current = timetable.filter(
     ({ weekdays, opens, closes }) =>
       (!weekday || !weekdays || weekdays.some((day) => day === weekday)) && opens <= time && time < closes,

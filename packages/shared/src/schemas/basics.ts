@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { GUIDE_AREA } from '../rules/geo';
 import { LANGUAGES, type Language } from '../rules/languages';
+import { VISIT_MINUTES } from '../rules/routeLimits';
 
 export const languageSchema = z.enum(LANGUAGES);
 export const installIdSchema = z.uuid();
@@ -42,7 +43,7 @@ export const sourceDateSchema = z.nullable(
 export const sourceUrlsSchema = z.array(webUrlSchema).check(z.minLength(1), z.maxLength(30));
 export const notesSchema = z.array(textSchema).check(z.maxLength(20));
 export const aliasesSchema = z.array(turkishSchema).check(z.maxLength(40));
-export const visitMinutesSchema = z.int().check(z.gte(5), z.lte(600));
+export const visitMinutesSchema = z.int().check(z.gte(VISIT_MINUTES.min), z.lte(VISIT_MINUTES.max));
 export const factStatusSchema = z.enum(['verified', 'unverified', 'unknown']);
 export type FactStatus = z.infer<typeof factStatusSchema>;
 

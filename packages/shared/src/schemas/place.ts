@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { WEEK } from '../rules/plainDate';
 import {
   aliasesSchema,
   checkedFields,
@@ -27,11 +28,7 @@ export const openingPeriodSchema = z
     /** Null when the source gives no dates. The span may run over New Year. */
     dates: z.nullable(z.strictObject({ from: monthDaySchema, until: monthDaySchema })),
     /** Null when the source does not name the days. */
-    weekdays: z.nullable(
-      z
-        .array(z.enum(['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun']))
-        .check(z.minLength(1), z.maxLength(7)),
-    ),
+    weekdays: z.nullable(z.array(z.enum(WEEK)).check(z.minLength(1), z.maxLength(7))),
     opens: clockTimeSchema,
     closes: clockTimeSchema,
     lastEntry: z.nullable(clockTimeSchema),

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Sheet, type SheetControl } from '../components/Sheet';
+import { Spinner } from '../components/Spinner';
 import { Boundary } from '../loading/Boundary';
-import { RouteChooser } from '../planner/RouteChooser';
-import type { GuideTarget } from '../planner/useAddFromGuide';
-import { Sheet, type SheetControl } from './Sheet';
-import { Spinner } from './Spinner';
+import { RouteChooser } from './RouteChooser';
+import type { GuideTarget } from './useAddFromGuide';
 
 export function AddToRouteSheet({ target, ...sheet }: SheetControl & { target: GuideTarget }): ReactNode {
   const { t } = useTranslation();

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAlertSwitches, type AlertSetting } from '../../alerts/useAlertSwitches';
-import { OnlineNotice } from '../../api/OnlineNotice';
-import { Card } from '../../components/Card';
-import { ConfirmSheet } from '../../components/ConfirmSheet';
-import { Notice } from '../../components/Notice';
-import { Toggle } from '../../components/Toggle';
-import { useLinks } from '../../hooks/useLinks';
-import { settingsStore } from '../../stores/settings';
-import { useStored } from '../../stores/useStored';
+import { OnlineNotice } from '../api/OnlineNotice';
+import { Card } from '../components/Card';
+import { ConfirmSheet } from '../components/ConfirmSheet';
+import { Notice } from '../components/Notice';
+import { Toggle } from '../components/Toggle';
+import { useLinks } from '../hooks/useLinks';
+import { settingsStore } from '../stores/settings';
+import { useStored } from '../stores/useStored';
+import { useAlertSwitches, type AlertSetting } from './useAlertSwitches';
 
 export function AlertSettings(): ReactNode {
   const { t } = useTranslation();
