@@ -10,10 +10,13 @@ function entries(): (Directory | File)[] {
   return folder.exists ? folder.list() : [];
 }
 
+/** Runs one of the library's blocking calls, so that its failure is a rejection. */
+const promised = <T>(call: () => T): Promise<T> => Promise.resolve().then(call);
+
 export const adapter: PackFilesAdapter = {
   // iOS gives null when it cannot tell, whatever the type says. A full disk then shows when a write fails.
-  freeBytes: async () => (Paths.availableDiskSpace as number | null) ?? Infinity,
-  list: async () => entries().map(({ name }) => name),
+  freeBytes: () => promised(() => Paths.availableDiskSpace ?? Infinity),
+  list: () => promised(() => entries().map(({ name }) => name)),
   async read(path) {
     const file = new File(root(), path);
     return file.exists ? file.bytes() : null;
@@ -29,12 +32,14 @@ export const adapter: PackFilesAdapter = {
     // Those writes block the thread, so touches and drawing get a turn before the next ones.
     await new Promise((resolve) => setTimeout(resolve, 0));
   },
-  remove: async (name) =>
-    entries()
-      .find((entry) => entry.name === name)
-      ?.delete(),
+  remove: (name) =>
+    promised(() =>
+      entries()
+        .find((entry) => entry.name === name)
+        ?.delete(),
+    ),
   async locate(name) {
-    const { uri } = root();
+    const { uri } = await promised(root);
     return (path) => Paths.join(uri, name, path);
   },
   sha256: (bytes) => digest(CryptoDigestAlgorithm.SHA256, bytes),
