@@ -10,7 +10,7 @@ import { describeBlob, streamBlob } from '../services/blobs';
 import { currentEdition } from '../services/editions';
 import { PART_CONTENT_TYPE } from '../services/pack/archive';
 
-export function packRouter(api: Api, { db }: Context): void {
+export function packRouter(api: Api, { db, settings }: Context): void {
   api.get(
     '/pack/version',
     {
@@ -36,6 +36,8 @@ export function packRouter(api: Api, { db }: Context): void {
   api.get(
     '/pack/parts/:hash',
     {
+      // Counted apart, so that downloads on a hotel's network do not take the flag from its other guests.
+      config: { rateLimit: { max: settings.rateLimitPerMinute } },
       schema: {
         summary: 'One part of a pack, whole or by byte range. Its bytes never change.',
         params: z.object({ hash: sha256Schema }),

@@ -2,7 +2,7 @@ import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
 import type { Providers } from '../services/providers';
 import type { Clock } from './clock';
-import { connectDatabase, migrateDatabase, withLock, type Database } from './database';
+import { connectDatabase, migrateDatabase, poolOptions, withLock, type Database } from './database';
 import { createLog } from './log';
 import type { Settings } from './settings';
 
@@ -27,7 +27,7 @@ type HandedIn = Pick<Context, 'settings' | 'clock' | 'providers'> & { log?: Logg
 export async function openContext(handedIn: HandedIn): Promise<OpenContext> {
   const { settings, log = createLog(settings.logLevel) } = handedIn;
   const db = connectDatabase(settings.databaseUrl, log);
-  const jobs = new PgBoss({ connectionString: settings.databaseUrl, max: 4 });
+  const jobs = new PgBoss({ ...poolOptions(settings.databaseUrl), max: 4 });
   jobs.on('error', (err) => log.warn({ err }, 'The job queue met an error'));
 
   try {

@@ -23,11 +23,9 @@ const DATABASE_DOWN: ErrorReply = {
 };
 
 function describeDatabaseError(error: Error): ErrorReply | undefined {
-  const cause = error instanceof DrizzleQueryError ? error.cause : error;
-  if (!(cause instanceof pg.DatabaseError)) {
-    const failedToConnect = 'syscall' in error && error.syscall === 'connect';
-    return error instanceof DrizzleQueryError || failedToConnect ? DATABASE_DOWN : undefined;
-  }
+  if (!(error instanceof DrizzleQueryError)) return undefined;
+  const { cause } = error;
+  if (!(cause instanceof pg.DatabaseError)) return DATABASE_DOWN;
   if (BAD_VALUE.test(cause.code ?? '')) {
     return { code: 'invalid_request', message: 'The request holds a value that cannot be stored.' };
   }

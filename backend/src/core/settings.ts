@@ -5,8 +5,14 @@ const DEFAULT_TILES_DIR = fileURLToPath(new URL('../../../.cache/tiles', import.
 
 const serviceUrl = z
   .url({ protocol: /^https?$/, error: 'Give an address that starts with http:// or https://.' })
+  // fetch refuses such an address with an error that quotes it, which would put the password in the log.
+  .refine((url) => !/^\w+:\/\/[^/]*@/.test(url), 'Give an address with no user name or password in it.')
   .optional();
 const baseUrl = serviceUrl.transform((url) => url?.replace(/\/+$/, ''));
+const secret = z
+  .string()
+  .regex(/^[ -~]+$/, 'It must be one line of plain characters.')
+  .optional();
 const count = z.coerce.number().int().nonnegative();
 const commaList = z
   .string()
@@ -34,11 +40,11 @@ const settingsSchema = z
     VALHALLA_URL: baseUrl,
     LANGUAGE_MODEL_URL: baseUrl,
     LANGUAGE_MODEL_NAME: z.string().optional(),
-    LANGUAGE_MODEL_KEY: z.string().optional(),
+    LANGUAGE_MODEL_KEY: secret,
     AI_DAILY_CEILING: count.default(2000),
     TRANSLATE_DAILY_CEILING: count.default(10_000),
     EXPO_PUSH_URL: baseUrl,
-    EXPO_ACCESS_TOKEN: z.string().optional(),
+    EXPO_ACCESS_TOKEN: secret,
     MAP_EXTRACT: z.string().optional(),
     TILES_DIR: z.string().default(DEFAULT_TILES_DIR),
   })

@@ -22,7 +22,8 @@ export async function startWorker(
   await context.jobs.work(name, () =>
     task(context).catch((err: unknown) => {
       context.log.warn({ err, job: name }, 'A job failed');
-      throw err;
+      // pg-boss stores what is thrown, and a failed query's error holds its values, such as push tokens.
+      throw new Error('The job failed. The log says why.');
     }),
   );
 }

@@ -3,11 +3,11 @@ import { istanbulDate } from '@periyol/shared/rules/istanbulTime';
 import type { PlainDate } from '@periyol/shared/rules/plainDate';
 import { AI_MESSAGES_PER_DAY } from '@periyol/shared/rules/toolLimits';
 import { and, eq, lt, sql } from 'drizzle-orm';
-import ipaddr from 'ipaddr.js';
 import type { Context } from '../core/context';
 import type { Database } from '../core/database';
 import { ServiceError } from '../core/errors';
 import { dailySalts, installUsage, sharedUsage } from '../models/usage';
+import { networkOf } from './networkOf';
 import { spentTokens } from './providers/languageModel';
 
 /** A hotel's guests share one address, so it gets fifteen installs' worth of answers. */
@@ -32,12 +32,6 @@ async function saltOf(db: Database, day: PlainDate): Promise<string> {
     .values({ day, salt: randomBytes(32).toString('hex') })
     .onConflictDoNothing();
   return saltOf(db, day);
-}
-
-/** One IPv6 subscriber can use any address in a /64, so that counts as one. */
-function networkOf(address: string): string {
-  if (!ipaddr.isValid(address)) return address;
-  return ipaddr.process(address).toByteArray().slice(0, 8).join('.');
 }
 
 async function countShared(db: Database, counter: SharedCounter): Promise<number> {

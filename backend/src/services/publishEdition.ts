@@ -1,10 +1,11 @@
 import { findPart, PACK_FORMAT } from '@periyol/shared/rules/packLayout';
-import { guideSchema, type Guide } from '@periyol/shared/schemas/guide';
+import type { Guide } from '@periyol/shared/schemas/guide';
 import type { Context } from '../core/context';
 import { withLock, type Database } from '../core/database';
 import { ServiceError } from '../core/errors';
 import { editions } from '../models/editions';
 import { currentEdition, editionGuide, type Edition } from './editions';
+import { publishableGuideSchema } from './illustrations';
 import { storeGuideParts, storeTilesPart } from './pack/parts';
 
 type Publisher = Pick<Context, 'db' | 'clock' | 'settings'>;
@@ -12,7 +13,7 @@ type Publisher = Pick<Context, 'db' | 'clock' | 'settings'>;
 const LOCK = 'publishing';
 
 function validateGuide(candidate: unknown): Guide {
-  const result = guideSchema.safeParse(candidate);
+  const result = publishableGuideSchema.safeParse(candidate);
   if (result.success) return result.data;
   const details = result.error.issues.map(({ path, message }) => ({ path: path.join('.'), message }));
   throw new ServiceError('invalid_content', 'The guide has faults, so nothing was published.', { details });

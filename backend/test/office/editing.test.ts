@@ -2,6 +2,7 @@ import { DAY_MS } from '@periyol/shared/rules/plainDate';
 import type { Draft, EditionSummary, GuideChanges, Task, Todo } from '@periyol/shared/schemas/editing';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { sampleOffers } from '../../../dev/seed/sampleOffers';
+import { writeRows } from '../../src/services/editing/draftRows';
 import { importContent } from '../../src/services/editing/importContent';
 import { saveOffers } from '../../src/services/editing/offers';
 import { currentGuide, editionGuide } from '../../src/services/editions';
@@ -91,6 +92,24 @@ test('an entry without sources, with swapped coordinates, a future check or a ta
   expect(refusalOf(await aylin.save(opened, { verifiedAt: '2072-05-10' }))).toMatch(/^422 .*in the future/);
   expect(refusalOf(await addCopyOfCastle(MUSEUM))).toMatch(/^422 The id .* belongs to Göreme/);
   expect((await aylin.review()).changes.entries).toEqual([]);
+});
+
+test('an illustration that is not drawn is refused on saving, named in the review and never published', async () => {
+  const opened = await aylin.open(CASTLE);
+  const picture = { kind: 'illustration', id: 'places-atlantis' };
+  expect((await aylin.send('GET', `/illustrations/${picture.id}`)).statusCode).toBe(404);
+  expect((await aylin.save(opened, { picture })).json()).toMatchObject({ details: [{ path: 'picture' }] });
+
+  // As after a release that dropped the drawing.
+  await writeRows(
+    backend.context,
+    'places',
+    [{ entry: { ...opened.entry, picture }, position: 0, outdated: [] }],
+    'Aylin',
+  );
+  const { problems, fingerprint } = await aylin.review();
+  expect(problems).toMatchObject([{ id: CASTLE, path: ['picture'] }]);
+  expect((await aylin.send('POST', '/editions', { fingerprint, note: 'Redrawn' })).statusCode).toBe(422);
 });
 
 test('a broken reference is named in the review and stops the publishing', async () => {

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { closestMatch, lineLengthKm, matchStretches } from '@periyol/shared/rules/trailLine';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
@@ -25,20 +26,20 @@ const TWO_SEGMENTS = [
   ],
 ];
 
-test('two segments of a track are not joined by a false line', () => {
-  const line = read(gpx(track(SOUTH, NORTH)));
+test('two segments of a track are not joined by a false line', async () => {
+  const line = await read(gpx(track(SOUTH, NORTH)));
   expect(line).toEqual({ segments: TWO_SEGMENTS, accuracy: 'unchecked', remarks: [] });
   expect(lineLengthKm(line.segments)).toBeCloseTo(2.22);
-  expect(read(gpx(track([38.64, 38.65], [38.67, 38.68]))).segments).toEqual(TWO_SEGMENTS);
+  expect((await read(gpx(track([38.64, 38.65], [38.67, 38.68])))).segments).toEqual(TWO_SEGMENTS);
 });
 
-test('a watch that was paused within one segment gets no line across the gap', () => {
-  const { segments, remarks } = read(gpx(track([...SOUTH, ...NORTH])));
+test('a watch that was paused within one segment gets no line across the gap', async () => {
+  const { segments, remarks } = await read(gpx(track([...SOUTH, ...NORTH])));
   expect(segments).toEqual(TWO_SEGMENTS);
   expect(remarks.join()).toContain('split');
 });
 
-test("a route's detail in Garmin's extensions is all used", () => {
+test("a route's detail in Garmin's extensions is all used", async () => {
   const zigzag = (from: number) =>
     latitudes(from + 0.0005, from + 0.0095, 20)
       .map((lat, index) => `<gpxx:rpt lat="${lat}" lon="${index % 2 ? 34.8303 : 34.8297}"/>`)
@@ -46,7 +47,7 @@ test("a route's detail in Garmin's extensions is all used", () => {
   const turn = (lat: number, detail = '') =>
     `<rtept lat="${lat}" lon="34.831"><extensions><gpxx:RoutePointExtension>${detail}</gpxx:RoutePointExtension></extensions></rtept>`;
   const file = gpx(`<rte>${turn(38.64, zigzag(38.64))}${turn(38.65, zigzag(38.65))}${turn(38.66)}</rte>`);
-  const line = read(file);
+  const line = await read(file);
 
   const given = [...file.matchAll(/lat="(.+?)" lon="(.+?)"/g)].map(([, lat, lon]) => ({
     lat: Number(lat),
@@ -60,19 +61,19 @@ test("a route's detail in Garmin's extensions is all used", () => {
   expect(line.accuracy).toBe('unchecked');
 });
 
-test('a route of three far points is an approximate outline, and a track beside it wins', () => {
+test('a route of three far points is an approximate outline, and a track beside it wins', async () => {
   const route = `<rte>${points('rtept', [38.64, 38.65, 38.66])}</rte>`;
-  expect(read(gpx(route)).accuracy).toBe('approximate');
-  expect(read(gpx(route + track(SOUTH, NORTH))).segments).toEqual(TWO_SEGMENTS);
+  expect((await read(gpx(route))).accuracy).toBe('approximate');
+  expect((await read(gpx(route + track(SOUTH, NORTH)))).segments).toEqual(TWO_SEGMENTS);
 });
 
-test("a phone's file is read despite a byte-order mark, waypoints, empty segments and no namespace", () => {
+test("a phone's file is read despite a byte-order mark, waypoints, empty segments and no namespace", async () => {
   const body = `<metadata><name><![CDATA[Güllüdere & <back>]]></name></metadata><wpt lat="41" lon="29"/>${track([], SOUTH, [38.66], NORTH)}`;
   const file = `\ufeff\r\n<gpx version="1.0">\r\n${body.replaceAll('"34.83"/>', "'34.83'><ele>1100</ele></trkpt>\r\n")}</gpx>`;
-  expect(read(file).segments).toEqual(TWO_SEGMENTS);
+  expect((await read(file)).segments).toEqual(TWO_SEGMENTS);
 });
 
-test('GeoJSON is read longitude first, with or without heights', () => {
+test('GeoJSON is read longitude first, with or without heights', async () => {
   const geometry = {
     type: 'MultiLineString',
     coordinates: [SOUTH.map((lat) => [34.83, lat, 1100]), NORTH.map((lat) => [34.83, lat])],
@@ -81,8 +82,10 @@ test('GeoJSON is read longitude first, with or without heights', () => {
     type: 'Feature',
     geometry: shape,
   }));
-  expect(read(JSON.stringify(geometry)).segments).toEqual(TWO_SEGMENTS);
-  expect(read(JSON.stringify({ type: 'FeatureCollection', features })).segments).toEqual(TWO_SEGMENTS);
+  expect((await read(JSON.stringify(geometry))).segments).toEqual(TWO_SEGMENTS);
+  expect((await read(JSON.stringify({ type: 'FeatureCollection', features }))).segments).toEqual(
+    TWO_SEGMENTS,
+  );
 });
 
 test.each([
@@ -107,22 +110,39 @@ test.each([
     `<!DOCTYPE gpx [<!ENTITY a "aaaa">]><gpx><name>&a;</name>${track(SOUTH)}</gpx>`,
     'damaged',
   ],
-])('a file with %s is refused with the cause', (_, text, words) => {
-  expect(() => read(text)).toThrow(words);
+])('a file with %s is refused with the cause', async (_, text, words) => {
+  await expect(read(text)).rejects.toThrow(words);
 });
 
-test('thinning a recording leaves every recorded point within five metres of the line', () => {
+test('thinning a recording leaves every recorded point within five metres of the line', async () => {
   const step = fc.integer({ min: -20, max: 20 }).map((units) => units / 1e5);
-  fc.assert(
-    fc.property(fc.array(fc.tuple(step, step), { minLength: 2, maxLength: 150, size: 'max' }), (steps) => {
-      let here = { lat: 38.65, lon: 34.83 };
-      const walk = steps.map(([north, east]) => (here = { lat: here.lat + north, lon: here.lon + east }));
-      const { segments } = read(
-        JSON.stringify({ type: 'LineString', coordinates: walk.map(({ lat, lon }) => [lon, lat]) }),
-      );
-      for (const point of walk)
-        expect(closestMatch(matchStretches(point, segments)).awayMetres).toBeLessThan(5);
-    }),
-    { seed: 6, numRuns: 40 },
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(fc.tuple(step, step), { minLength: 2, maxLength: 700, size: 'max' }),
+      async (steps) => {
+        let here = { lat: 38.65, lon: 34.83 };
+        const walk = steps.map(([north, east]) => (here = { lat: here.lat + north, lon: here.lon + east }));
+        const { segments } = await read(
+          JSON.stringify({ type: 'LineString', coordinates: walk.map(({ lat, lon }) => [lon, lat]) }),
+        );
+        for (const point of walk)
+          expect(closestMatch(matchStretches(point, segments)).awayMetres).toBeLessThan(5);
+      },
+    ),
+    { seed: 6, numRuns: 12 },
   );
+});
+
+test('other work goes on while a long recording is read', async () => {
+  const reading = read(gpx(track(latitudes(38.64, 38.68, 28_800)))).then(() => 'read');
+  expect(await Promise.race([reading, setImmediate('other work')])).toBe('other work');
+  await reading;
+});
+
+test.each([
+  [60_000, '5,000 points at most'],
+  [100_001, 'over 100,000 points'],
+])('a zigzag of %d points is refused with the cause', async (count, words) => {
+  const coordinates = latitudes(38.64, 38.68, count).map((lat, index) => [index % 2 ? 34.83 : 34.831, lat]);
+  await expect(read(JSON.stringify({ type: 'LineString', coordinates }))).rejects.toThrow(words);
 });

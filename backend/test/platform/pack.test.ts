@@ -118,16 +118,16 @@ test('a faulty guide publishes nothing and names the fault', async () => {
   expect(await latest()).toEqual(before);
 });
 
-test.each([
-  [{ kind: 'illustration', id: 'never-drawn' }, /never-drawn/],
-  [
-    { kind: 'photo', hash: '0'.repeat(64), thumbHash: '0'.repeat(64), author: 'Ayşe', licence: 'CC0' },
-    /Ayşe/,
-  ],
-])('a picture that does not exist is named', async (picture, name) => {
+test('a picture that does not exist is named', async () => {
+  await expect(publish({ picture: { kind: 'illustration', id: 'never-drawn' } })).rejects.toMatchObject({
+    code: 'invalid_content',
+    details: [{ message: expect.stringContaining('never-drawn') }],
+  });
+  const hash = '0'.repeat(64);
+  const picture = { kind: 'photo', hash, thumbHash: hash, author: 'Ayşe', licence: 'CC0' };
   await expect(publish({ picture })).rejects.toMatchObject({
     code: 'invalid_content',
-    message: expect.stringMatching(name),
+    message: expect.stringContaining('Ayşe'),
   });
 });
 

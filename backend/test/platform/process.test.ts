@@ -1,8 +1,4 @@
-import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createInterface } from 'node:readline';
-import { text } from 'node:stream/consumers';
-import { fileURLToPath } from 'node:url';
 import { expect, onTestFinished, test } from 'vitest';
 import { administerDatabase } from '../../../dev/database';
 import { startStandIn } from '../../../dev/standIns/frame';
@@ -10,26 +6,9 @@ import { readSettings } from '../../src/core/settings';
 import { startJobs } from '../../src/jobs';
 import { startTestBackend } from '../support';
 import { createTestDatabase } from '../support/database';
+import { startServerProcess } from '../support/serverProcess';
 
 const LEG = { from: { lat: 38.64, lon: 34.83 }, to: { lat: 38.65, lon: 34.83 }, mode: 'walk' };
-
-/** The production entry, in a folder with no .env. */
-function startProcess(env) {
-  const child = spawn(process.execPath, ['--import', 'tsx', 'main.ts'], {
-    cwd: fileURLToPath(new URL('../../src', import.meta.url)),
-    env: { PGPORT: process.env.PGPORT, PGPASSWORD: process.env.PGPASSWORD, PORT: '0', ...env },
-  });
-  onTestFinished(() => void child.kill('SIGKILL'));
-  return child;
-}
-
-async function addressOf(child) {
-  for await (const line of createInterface(child.stdout)) {
-    const address = /listening at (http:[^"]+)/.exec(line)?.[1];
-    if (address) return address;
-  }
-  throw new Error(await text(child.stderr));
-}
 
 async function emptyDatabase() {
   const database = await createTestDatabase();
@@ -45,10 +24,14 @@ test('no outside service has a default address, and empty settings count as unse
 });
 
 test('bad settings stop the server with their names', async () => {
-  const child = startProcess({ VALHALLA_URL: 'localhost:8002' });
-  const [message, [exitCode]] = await Promise.all([text(child.stderr), once(child, 'exit')]);
+  const { child, output } = startServerProcess({
+    FRANKFURTER_URL: 'http://me:secret@localhost',
+    VALHALLA_URL: 'localhost:8002',
+  });
+  const [exitCode] = await once(child, 'close');
   expect(exitCode).toBe(1);
-  expect(message).toMatch(/DATABASE_URL[^]*VALHALLA_URL/);
+  expect(output()).toMatch(/DATABASE_URL[^]*FRANKFURTER_URL[^]*VALHALLA_URL/);
+  expect(output()).not.toContain('secret');
 });
 
 test('three copies can start at once on an empty database', async () => {
@@ -61,7 +44,7 @@ test('three copies can start at once on an empty database', async () => {
 
 test('the server says when it has lost the database, and recovers by itself', async () => {
   const { url, name } = await emptyDatabase();
-  const address = await addressOf(startProcess({ DATABASE_URL: url }));
+  const address = await startServerProcess({ DATABASE_URL: url }).address();
 
   await administerDatabase(url, (quoted) => `alter database ${quoted} allow_connections false`);
   await administerDatabase(
@@ -82,9 +65,12 @@ test('shutdown finishes the request in flight', async () => {
   const released = new Promise((resolve) => (release = resolve));
   const valhalla = await startStandIn((server) => void server.post('/route', () => released), {});
   onTestFinished(() => valhalla.server.close());
-  const child = startProcess({ DATABASE_URL: (await emptyDatabase()).url, VALHALLA_URL: valhalla.url });
-  const address = await addressOf(child);
-  const exited = once(child, 'exit');
+  const server = startServerProcess({
+    DATABASE_URL: (await emptyDatabase()).url,
+    VALHALLA_URL: valhalla.url,
+  });
+  const address = await server.address();
+  const exited = once(server.child, 'exit');
 
   const reply = fetch(`${address}/route-time`, {
     method: 'POST',
@@ -92,7 +78,7 @@ test('shutdown finishes the request in flight', async () => {
     body: JSON.stringify({ legs: [LEG] }),
   });
   await expect.poll(() => valhalla.requests.length, { timeout: 20_000 }).toBe(1);
-  child.kill('SIGTERM');
+  server.child.kill('SIGTERM');
   const isServing = () =>
     fetch(`${address}/health`).then(
       ({ ok }) => ok,

@@ -10,8 +10,10 @@ import {
   type EditableCollection,
   type Entry,
 } from '@periyol/shared/schemas/editing';
+import * as z from 'zod/mini';
 import type { Database } from '../../core/database';
 import { ServiceError } from '../../core/errors';
+import { checkIllustration } from '../illustrations';
 import {
   deleteRow,
   editAlone,
@@ -28,7 +30,9 @@ import {
 import { guideProblems } from './guideChanges';
 
 function parseEntry(collection: EditableCollection, candidate: Entry): Entry {
-  const { data, error } = entrySchemaOf(collection).safeParse(candidate, { error: wordForEditor });
+  const { data, error } = entrySchemaOf(collection)
+    .check(z.superRefine(checkIllustration))
+    .safeParse(candidate, { error: wordForEditor });
   if (!error) return data as Entry;
   const details = error.issues.map(({ path, message }) => ({ path: path.join('.'), message }));
   throw new ServiceError('invalid_content', 'Some fields are not valid, so nothing was saved.', { details });

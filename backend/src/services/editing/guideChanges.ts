@@ -3,7 +3,8 @@ import { wordForEditor } from '@periyol/shared/rules/editorWording';
 import { entryTitle, inWords } from '@periyol/shared/rules/entryTitle';
 import { fieldChanges } from '@periyol/shared/rules/fieldChanges';
 import type { FieldPath, GuideChanges, Review } from '@periyol/shared/schemas/editing';
-import { COLLECTION_NAMES, guideSchema, type CollectionName } from '@periyol/shared/schemas/guide';
+import { COLLECTION_NAMES, type CollectionName } from '@periyol/shared/schemas/guide';
+import { publishableGuideSchema } from '../illustrations';
 import { byId, isReordered, type Collections } from './mergeGuides';
 
 export function hasChanges(before: Collections, after: Collections): boolean {
@@ -26,7 +27,7 @@ export function guideChanges(before: Collections, after: Collections): GuideChan
 
 /** Everything that stops these entries from being published as one guide. */
 export function guideProblems(collections: Collections): Review['problems'] {
-  const issues = guideSchema.safeParse(collections, { error: wordForEditor }).error?.issues ?? [];
+  const issues = publishableGuideSchema.safeParse(collections, { error: wordForEditor }).error?.issues ?? [];
   return issues.map(({ path, message }) => {
     const [collection, index, ...field] = path as [CollectionName, number, ...FieldPath];
     const entry = collections[collection][index];

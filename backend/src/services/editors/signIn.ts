@@ -5,6 +5,7 @@ import type { Context } from '../../core/context';
 import { ServiceError } from '../../core/errors';
 import { signInAttempts } from '../../models/editors';
 import { fingerprintOf } from '../editing/fingerprint';
+import { networkOf } from '../networkOf';
 import { findByCredentials, type Editor } from './accounts';
 
 const WINDOW_MINUTES = 15;
@@ -22,10 +23,11 @@ async function countAttempt({ db, clock }: Context, keyHash: string): Promise<nu
 export async function signIn(context: Context, credentials: Credentials, address: string): Promise<Editor> {
   const { db, clock } = context;
   const { email } = credentials;
+  const network = networkOf(address);
   // Narrowest first: one address runs out long before it could lock an editor out everywhere.
   const limits = new Map([
-    [fingerprintOf({ email, address }), 5],
-    [fingerprintOf({ address }), 20],
+    [fingerprintOf({ email, network }), 5],
+    [fingerprintOf({ network }), 20],
     [fingerprintOf({ email }), 50],
   ]);
 

@@ -9,7 +9,7 @@ import { pictureFileName, pictureKey, TEXT_FILES, type PackPartName } from '@per
 import type { Picture } from '@periyol/shared/schemas/basics';
 import type { Guide } from '@periyol/shared/schemas/guide';
 import type { PackPart } from '@periyol/shared/schemas/pack';
-import { hasCover, renderCovers } from '@periyol/content/covers';
+import { renderCovers } from '@periyol/content/covers';
 import { listTileFiles } from '@periyol/tiles/tileFolder';
 import type { Database } from '../../core/database';
 import { ServiceError } from '../../core/errors';
@@ -34,8 +34,6 @@ async function textFiles(guide: Guide, pictures: Picture[]): Promise<ArchiveFile
 
 async function illustrationFiles(pictures: Picture[]): Promise<ArchiveFiles> {
   const ids = new Set(pictures.flatMap((picture) => (picture.kind === 'illustration' ? picture.id : [])));
-  const unknown = [...ids].find((id) => !hasCover(id));
-  if (unknown) throw new ServiceError('invalid_content', `There is no illustration called ${unknown}.`);
   const files: ArchiveFiles = new Map();
   for (const [id, paths] of await renderCovers([...ids])) {
     for (const size of ['full', 'thumb'] as const) {

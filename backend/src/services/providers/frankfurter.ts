@@ -1,12 +1,16 @@
 import { isHomeCurrency } from '@periyol/shared/rules/homeCurrencies';
 import type { ExchangeRate } from '@periyol/shared/schemas/rates';
 import * as z from 'zod/mini';
+import { ServiceError } from '../../core/errors';
 import type { Settings } from '../../core/settings';
 import { fetchJson } from './upstream';
 
 export interface Frankfurter {
   liraRates(): Promise<Omit<ExchangeRate, 'fetchedAt'>[]>;
 }
+
+/** Beyond any currency, and small enough that no quotient of two rates overflows. */
+const MAX_RATE = 1e12;
 
 const rowsSchema = z.array(
   z.object({
@@ -26,9 +30,16 @@ export function createFrankfurter({ frankfurterUrl }: Settings): Frankfurter | n
         { name: 'Frankfurter', url: `${frankfurterUrl}/v2/rates?base=EUR` },
         rowsSchema,
       );
-      const rows = reply.filter(({ quote, rate }) => isHomeCurrency(quote) && rate > 0);
+      const rows = reply.filter(
+        ({ quote, rate }) => isHomeCurrency(quote) && rate > 1 / MAX_RATE && rate < MAX_RATE,
+      );
       const lira = rows.find(({ quote }) => quote === 'TRY');
-      if (!lira) throw new Error('The reply has no rate for the lira. Has the server loaded its data?');
+      if (!lira) {
+        throw new ServiceError(
+          'upstream_failed',
+          'Frankfurter has no rate for the lira. Has it loaded its data?',
+        );
+      }
 
       const perEuro = new Map(rows.map((row) => [row.quote, row]));
       perEuro.set('EUR', { ...lira, quote: 'EUR', rate: 1 }).delete('TRY');

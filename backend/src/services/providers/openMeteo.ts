@@ -16,7 +16,8 @@ export const FORECAST_DAYS = 8;
 
 const value = z.nullable(z.number());
 const column = z.array(value);
-const times = z.array(z.number()).check(z.minLength(1));
+/** In seconds, so milliseconds do not fit. */
+const times = z.array(z.uint32()).check(z.minLength(1));
 
 const hourlySchema = z.object({
   wind_speed_10m: column,

@@ -13,8 +13,12 @@ const TOLERANCE_DEGREES = 0.000018;
 const OUTLINE_STEP_KM = 0.15;
 /** In a close recording, a step this long is a lost signal or a pause, not a path. */
 const GAP_KM = 0.5;
+/** Over a day, at a point a second. */
+const MAX_POINTS = 100_000;
+/** Thinning a zigzag takes quadratic time and a stack frame a point, so it works on this many at once. */
+const THINNED_AT_ONCE = 500;
 
-function linesOf(text: string): Point[][] {
+async function linesOf(text: string): Promise<Point[][]> {
   if (text.startsWith('<')) return gpxLines(text);
   if (text.startsWith('{')) return geoJsonLines(text);
   throw new UnreadableFile(
@@ -22,7 +26,10 @@ function linesOf(text: string): Point[][] {
   );
 }
 
-function checkArea(points: Point[]): void {
+function checkPoints(points: Point[]): void {
+  if (points.length > MAX_POINTS) {
+    throw new UnreadableFile('This file has over 100,000 points. Export this walk alone.');
+  }
   const index = points.findIndex((point) => !isInGuideArea(point));
   if (!points[index]) return;
   const { lat, lon } = points[index];
@@ -43,17 +50,18 @@ function splitAtGaps(points: Point[]): Point[][] {
 function thinned(points: Point[]): Segment {
   const squeeze = Math.cos(radians(GOREME.lat));
   const flat = points.map(({ lat, lon }) => ({ x: lon * squeeze, y: lat }));
-  return simplify(flat, TOLERANCE_DEGREES).map(({ x, y }) => [
-    Number(formatDegrees(y)),
-    Number(formatDegrees(x / squeeze)),
-  ]);
+  const kept = flat.slice(0, 1);
+  for (let start = 0; start < flat.length - 1; start += THINNED_AT_ONCE) {
+    kept.push(...simplify(flat.slice(start, start + THINNED_AT_ONCE + 1), TOLERANCE_DEGREES).slice(1));
+  }
+  return kept.map(({ x, y }) => [Number(formatDegrees(y)), Number(formatDegrees(x / squeeze))]);
 }
 
 /** Reads a GPX or GeoJSON file. Segments are never joined, since a line across a gap may cross a cliff. */
-export function readTrailLine(bytes: Uint8Array): ImportedLine {
-  const lines = linesOf(new TextDecoder().decode(bytes).trim()).filter((points) => points.length > 1);
+export async function readTrailLine(bytes: Uint8Array): Promise<ImportedLine> {
+  const lines = (await linesOf(new TextDecoder().decode(bytes).trim())).filter((points) => points.length > 1);
   if (lines.length === 0) throw new UnreadableFile('This file has no track, route or line in it.');
-  checkArea(lines.flat());
+  checkPoints(lines.flat());
 
   const steps = lines.flatMap(stepsKm).sort((one, other) => one - other);
   const isOutline = (steps[Math.floor(steps.length / 2)] ?? 0) > OUTLINE_STEP_KM;
