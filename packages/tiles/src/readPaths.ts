@@ -42,7 +42,7 @@ function parseLines(file: string, bytes: Uint8Array): Position[][] {
     const fault =
       cause instanceof SyntaxError
         ? `is not JSON in UTF-8: ${cause.message}`
-        : 'is not GeoJSON whose lines each have two or more [longitude, latitude] pairs.';
+        : 'is not GeoJSON: each "type" must be spelt exactly, and each line needs two or more [longitude, latitude] pairs of numbers.';
     throw new MapSourceError(file, fault, cause);
   }
 }
