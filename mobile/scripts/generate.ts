@@ -12,7 +12,7 @@ async function generate(): Promise<void> {
   const faults = (
     await Promise.all(languages.map((language) => findTranslationFaults(guide, language)))
   ).flat();
-  if (faults.length > 0) console.error(faults.join('\n'));
+  if (faults.length > 0) throw new Error(faults.join('\n'));
   await Promise.all([generateGuide(guide, languages), generateCovers(guide), generateFonts()]);
 }
 

@@ -9,6 +9,11 @@ const SCREEN_COVERS = ['dawn-balloons', 'dawn-empty-sky'];
 
 const photoFile = (hash: string): string => path.join(CONTENT_FOLDER, `photos/${hash}.webp`);
 
+function assetMap(name: string, keys: string[], suffix = ''): string {
+  const rows = keys.map((key) => `  '${key}': require('./${key}${suffix}.webp'),\n`);
+  return `export const ${name}: Record<string, number> = {\n${rows.join('')}};\n`;
+}
+
 /** Bundles each illustration under its id, and each photo under its hash. */
 export async function generateCovers(guide: Guide): Promise<void> {
   const pictures = Object.values(guide)
@@ -21,14 +26,14 @@ export async function generateCovers(guide: Guide): Promise<void> {
       files.set(picture.hash, { full: photoFile(picture.hash), thumb: photoFile(picture.thumbHash) });
   }
 
-  const rows: string[] = [];
   for (const [key, { full, thumb }] of files) {
     await writeGenerated(`covers/${key}.webp`, await readFile(full));
     await writeGenerated(`covers/${key}-thumb.webp`, await readFile(thumb));
-    rows.push(`  '${key}': { full: require('./${key}.webp'), thumb: require('./${key}-thumb.webp') },\n`);
   }
+  const keys = [...files.keys()];
   await writeGenerated(
     'covers/index.ts',
-    `export const covers: Record<string, { full: number; thumb: number }> = {\n${rows.join('')}};\n`,
+    assetMap('thumbs', keys, '-thumb') + assetMap('screenCovers', SCREEN_COVERS),
   );
+  await writeGenerated('covers/fullCovers.ts', assetMap('fullCovers', keys));
 }

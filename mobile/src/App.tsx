@@ -11,14 +11,14 @@ import { Boundary } from './loading/Boundary';
 import { Navigation } from './navigation/Navigation';
 import { CrashNotice } from './navigation/ScreenBoundary';
 import { FirstRunScreen } from './screens/FirstRun/FirstRunScreen';
-import { ServicesContext, useServices } from './services/context';
+import { ServicesContext } from './services/context';
 import { createServices, type Surroundings } from './services/createServices';
 import { startUp } from './services/startUp';
 import { useSetting } from './stores/settings';
 import { ThemeProvider } from './theme/ThemeProvider';
 
-function Shell(): ReactNode {
-  useLoaded(startUp(useServices()));
+function Shell({ started }: { started: Promise<void> }): ReactNode {
+  useLoaded(started);
   const firstRunDone = useSetting('firstRunDone');
   // Deferred, so that the old language stays on screen while the new one loads.
   const language = useDeferredValue(useSetting('lang'));
@@ -49,20 +49,18 @@ function Launch({ restart, ...surroundings }: Surroundings & { restart: () => vo
   const [services] = useState(() => createServices(surroundings, restart));
   return (
     <ServicesContext value={services}>
-      <Boundary>
-        <Shell />
-      </Boundary>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <Boundary>
+          <Shell started={startUp(services)} />
+        </Boundary>
+      </SafeAreaProvider>
     </ServicesContext>
   );
 }
 
 export function App(surroundings: Surroundings): ReactNode {
   const [launch, restart] = useReducer((count: number) => count + 1, 0);
-  return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-      <Launch key={launch} {...surroundings} restart={restart} />
-    </SafeAreaProvider>
-  );
+  return <Launch key={launch} {...surroundings} restart={restart} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,4 @@
 import { useEffect } from 'react';
-import { gestureParts } from '../gestures';
 import { useGuideSource } from '../guide/useGuide';
 import { useLanguage } from '../i18n/useLanguage';
 import { stackScreens } from '../navigation/screens';
@@ -11,13 +10,7 @@ export function WarmUp(): null {
   const language = useLanguage();
   useEffect(() => {
     const { Safety, Place } = stackScreens;
-    const screens = [
-      Safety,
-      Place,
-      ...Object.values(lazyTabs),
-      ...gestureParts,
-      ...Object.values(stackScreens),
-    ];
+    const screens = [Safety, Place, ...Object.values(lazyTabs), ...Object.values(stackScreens)];
     const loads = [(): Promise<unknown> => source.guide(language), ...screens.map(({ preload }) => preload)];
     const loadNext = (): void => {
       // A screen whose load fails says so when it is opened.

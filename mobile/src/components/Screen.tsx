@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { Children, useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type RefreshControlProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, GUTTER } from '../theme/tokens';
 import { themedStyles } from '../theme/useTheme';
 import { Header } from './Header';
 import { StorageNotice } from './StorageNotice';
+
+const BLOCKS_IN_VIEW = 5;
 
 interface Props {
   title: string;
@@ -23,6 +25,8 @@ interface Props {
 export function Screen({ title, scroll = true, hero, footer, refreshControl, children }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // The top of a long page is drawn first, so that it answers a tap at once.
+  const isWhole = useDeferredValue(true, !scroll);
   const hasTabBar = useNavigation().getState()?.type === 'tab';
   return (
     <View style={[styles.page, !hasTabBar && { paddingBottom: insets.bottom }]}>
@@ -32,7 +36,9 @@ export function Screen({ title, scroll = true, hero, footer, refreshControl, chi
         {scroll ? (
           <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" refreshControl={refreshControl}>
             {hero}
-            <View style={styles.column}>{children}</View>
+            <View style={styles.column}>
+              {Children.toArray(children).slice(0, isWhole ? undefined : BLOCKS_IN_VIEW)}
+            </View>
           </ScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
@@ -29,7 +29,7 @@ interface Props extends SheetControl {
   children: ReactNode;
 }
 
-export function Sheet({ open, onClose, onHidden, title, subtitle, children }: Props): ReactNode {
+function SheetModal({ open, onClose, onHidden, title, subtitle, children }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const { reducedMotion } = useTheme();
@@ -79,6 +79,13 @@ export function Sheet({ open, onClose, onHidden, title, subtitle, children }: Pr
       </KeyboardAvoidingView>
     </Modal>
   );
+}
+
+/** Costs nothing until it is first opened, as a screen may hold several. */
+export function Sheet(props: Props): ReactNode {
+  const [wasOpened, setWasOpened] = useState(false);
+  if (props.open && !wasOpened) setWasOpened(true);
+  return wasOpened && <SheetModal {...props} />;
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -15,23 +15,23 @@ export interface TapProps extends Omit<PressableProps, 'style' | 'children'> {
 /** Anything that can be pressed. It is a button unless given another role. */
 export function Tap({ style, depth = 0.03, onPressIn, onPressOut, ...rest }: TapProps): ReactNode {
   const { reducedMotion } = useTheme();
-  const [{ pressed, sink, dim }] = useState(() => {
-    const value = new Animated.Value(0);
-    const fromOneTo = (end: number): Animated.AnimatedInterpolation<number> =>
-      value.interpolate({ inputRange: [0, 1], outputRange: [1, end] });
-    return {
-      pressed: value,
-      sink: { transform: [{ scale: fromOneTo(1 - depth) }] },
-      dim: { opacity: fromOneTo(0.7) },
-    };
-  });
-  const springTo = (toValue: number): void =>
-    Animated.spring(pressed, {
+  // Made at the first touch, since most controls on a screen are never pressed.
+  const [pressed, setPressed] = useState<Animated.Value>();
+  const springTo = (toValue: number): void => {
+    const value = pressed ?? new Animated.Value(0);
+    setPressed(value);
+    Animated.spring(value, {
       toValue,
       damping: 18,
       stiffness: 320,
       useNativeDriver: MOTION.useNativeDriver,
     }).start();
+  };
+  const fromOne = pressed?.interpolate({
+    inputRange: [0, 1],
+    outputRange: [1, reducedMotion ? 0.7 : 1 - depth],
+  });
+  const feedback = fromOne && (reducedMotion ? { opacity: fromOne } : { transform: [{ scale: fromOne }] });
 
   return (
     <AnimatedPressable
@@ -45,7 +45,7 @@ export function Tap({ style, depth = 0.03, onPressIn, onPressOut, ...rest }: Tap
         springTo(0);
         onPressOut?.(event);
       }}
-      style={[style, reducedMotion ? dim : sink, rest.disabled && { opacity: 0.45 }]}
+      style={[style, feedback, rest.disabled && { opacity: 0.45 }]}
     />
   );
 }

@@ -1,4 +1,5 @@
 import { writingDirection, type Language } from '@periyol/shared/rules/languages';
+import { memoize } from '@periyol/shared/rules/memoize';
 import type { ReactNode } from 'react';
 import { Text as NativeText, Platform, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 import { keepOrder } from '../i18n/keepOrder';
@@ -16,19 +17,15 @@ interface Look {
   language?: Language;
 }
 
-const styleCache = new Map<string, TextStyle>();
-
-function styleFor(
-  variant: keyof typeof TYPE_SCALE,
-  color: string,
-  textAlign: TextStyle['textAlign'],
-  language: Language,
-): TextStyle {
-  const key = [variant, color, textAlign, language].join();
-  const { weight, ...size } = TYPE_SCALE[variant];
-  const style =
-    styleCache.get(key) ??
-    StyleSheet.create({
+const styleFor = memoize(
+  (
+    variant: keyof typeof TYPE_SCALE,
+    color: string,
+    textAlign: TextStyle['textAlign'],
+    language: Language,
+  ): TextStyle => {
+    const { weight, ...size } = TYPE_SCALE[variant];
+    return StyleSheet.create({
       text: {
         ...size,
         ...fontFor(language, weight),
@@ -37,9 +34,8 @@ function styleFor(
         writingDirection: writingDirection(language),
       },
     }).text;
-  styleCache.set(key, style);
-  return style;
-}
+  },
+);
 
 export function useTextStyle({
   variant = 'body',

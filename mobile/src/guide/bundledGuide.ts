@@ -4,7 +4,7 @@ import type { Language } from '@periyol/shared/rules/languages';
 import type { LocalGuide } from '@periyol/shared/rules/localize';
 import { pictureKey, type PictureSize } from '@periyol/shared/rules/packLayout';
 import type { Picture } from '@periyol/shared/schemas/basics';
-import { covers } from '../generated/covers';
+import { screenCovers, thumbs } from '../generated/covers';
 import { guides, listings } from '../generated/guide';
 import { loadOnce, loadOncePer } from '../loading/arrivals';
 
@@ -18,10 +18,20 @@ export interface GuideSource {
   picture: (picture: Picture, size: PictureSize) => number | string | undefined;
 }
 
+// An entry's large picture is shown only on its page, so those arrive with the whole guide.
+const covers = { thumb: thumbs, full: screenCovers };
+
 // Validated when the app is built, so nothing is checked again here.
 export const bundledGuide: GuideSource = {
   listing: loadOncePer(async (language) => (await listings[language]?.())?.default as ListedEntry[]),
-  guide: loadOncePer(async (language) => (await guides[language]?.())?.default as LocalGuide),
+  guide: loadOncePer(async (language) => {
+    const [guide, { fullCovers }] = await Promise.all([
+      guides[language]?.(),
+      import('../generated/covers/fullCovers'),
+    ]);
+    covers.full = fullCovers;
+    return guide?.default as LocalGuide;
+  }),
   searchNames: loadOnce(async () => (await import('../generated/guide/searchNames.json')).default),
-  picture: (picture, size) => covers[pictureKey(picture)]?.[size],
+  picture: (picture, size) => covers[size][pictureKey(picture)],
 };

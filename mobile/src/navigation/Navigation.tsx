@@ -30,7 +30,12 @@ export function Navigation(): ReactNode {
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: reducedMotion ? 'none' : 'default' }}
+        // A back swipe from anywhere on the screen would fight panning the map and swiping a stop.
+        screenOptions={{
+          headerShown: false,
+          fullScreenGestureEnabled: false,
+          animation: reducedMotion ? 'none' : 'default',
+        }}
         screenLayout={screenBoundary}
       >
         <Stack.Screen name="Tabs" component={Tabs} />

@@ -6,7 +6,7 @@ export interface StoreDefinition<T> {
   version: number;
   initial: (system: SystemAdapter) => T;
   /** Checks stored data and brings it up from an earlier version. Throws when it cannot. */
-  parse: (data: unknown, storedVersion: number) => T | Promise<T>;
+  parse: (data: unknown, storedVersion: number) => T;
   /** Joins a value that can be read again with what was saved meanwhile. Without it the newer one wins. */
   merge?: (recovered: T, newer: T) => T;
 }

@@ -38,7 +38,7 @@ export function openStore<T>(
       const text = await storage.getItem(slot);
       if (text === null) return 'empty';
       const stored = JSON.parse(text) as { version: number; data: unknown };
-      if (stored.version <= version) return { value: await parse(stored.data, stored.version) };
+      if (stored.version <= version) return { value: parse(stored.data, stored.version) };
     } catch {
       // Reported below, like a value from a later release.
     }

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, useColorScheme } from 'react-native';
+import { AccessibilityInfo, Appearance, Platform, useColorScheme } from 'react-native';
 import { useSetting } from '../stores/settings';
 import { PALETTES } from './palettes';
 import { ThemeContext, type Theme } from './useTheme';
@@ -19,6 +19,10 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactNode 
   const choice = useSetting('theme');
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = choice === 'system' ? systemScheme : choice;
+  useEffect(() => {
+    // So that the phone's own pickers and dialogs follow the choice.
+    if (Platform.OS !== 'web') Appearance.setColorScheme(choice === 'system' ? 'unspecified' : choice);
+  }, [choice]);
   const reducedMotion = useReducedMotion();
   const theme = useMemo<Theme>(
     () => ({ scheme, colors: PALETTES[scheme], reducedMotion }),

@@ -39,6 +39,9 @@ export function ExploreScreen(): ReactNode {
     [found, list, listing, columns],
   );
 
+  // The cards fade in anyway, so the hero and the search field need not wait for them.
+  const drawnRows = useDeferredValue(true, false) ? rows : null;
+
   const header = (
     <>
       {typed === null && <ExploreTop />}
@@ -62,7 +65,7 @@ export function ExploreScreen(): ReactNode {
     <Screen title="Periyol" scroll={false}>
       <FlatList
         ref={scroller}
-        data={rows}
+        data={drawnRows}
         renderItem={renderRow}
         initialNumToRender={3}
         maxToRenderPerBatch={3}

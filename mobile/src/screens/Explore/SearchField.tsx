@@ -1,11 +1,11 @@
 import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
+import { Input } from '../../components/Input';
 import { Tap } from '../../components/Tap';
-import { Text, useTextStyle } from '../../components/Text';
-import { useTheme } from '../../theme/useTheme';
+import { Text } from '../../components/Text';
 import { useStyles } from './styles';
 
 const MAX_QUERY_LENGTH = 100;
@@ -20,8 +20,6 @@ interface Props {
 export function SearchField({ value, onChange, onOpen }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { colors, scheme } = useTheme();
-  const type = useTextStyle({ variant: 'prose' });
   const input = useRef<TextInput>(null);
   const open = (): void => {
     onChange(value ?? '');
@@ -30,22 +28,19 @@ export function SearchField({ value, onChange, onOpen }: Props): ReactNode {
   return (
     <View style={[styles.search, value !== null && styles.searchOpen]}>
       <Icon name="magnify" size={22} color="secondary" />
-      <TextInput
+      <Input
         ref={input}
         role="searchbox"
         aria-label={t('explore.searchLabel')}
         placeholder={t('explore.searchHint')}
-        placeholderTextColor={colors.secondary}
-        keyboardAppearance={scheme}
         enterKeyHint="search"
         autoCapitalize="none"
         autoCorrect={false}
         maxLength={MAX_QUERY_LENGTH}
-        maxFontSizeMultiplier={2}
         value={value ?? ''}
         onChangeText={onChange}
         onFocus={open}
-        style={[type, styles.searchInput]}
+        style={styles.searchInput}
       />
       {value !== null && (
         <IconButton

@@ -7,6 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Entrance } from '../../components/Entrance';
 import { Heading } from '../../components/Heading';
 import { Screen } from '../../components/Screen';
+import { useGestureWarmUp } from '../../gestures';
 import { useGuide } from '../../guide/useGuide';
 import { StayRow } from '../../planner/StayRow';
 import { routesStore } from '../../stores/routes';
@@ -16,6 +17,7 @@ import { ReadyPlanCard } from './ReadyPlanCard';
 import { SavedRouteCard } from './SavedRouteCard';
 
 export function PlanScreen(): ReactNode {
+  useGestureWarmUp();
   const { t } = useTranslation();
   const navigation = useNavigation();
   const routes = useStored(routesStore);

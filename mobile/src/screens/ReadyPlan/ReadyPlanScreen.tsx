@@ -7,6 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Hero } from '../../components/Hero';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useGestureWarmUp } from '../../gestures';
 import { useGuide } from '../../guide/useGuide';
 import { dotted } from '../../i18n/dotted';
 import type { ScreenProps } from '../../navigation/types';
@@ -18,6 +19,7 @@ import { useAddReadyPlan } from '../../planner/useAddReadyPlan';
 import { useWording } from '../../planner/useWording';
 
 export function ReadyPlanScreen({ route: { params }, navigation }: ScreenProps<'ReadyPlan'>): ReactNode {
+  useGestureWarmUp();
   const { t } = useTranslation();
   const guide = useGuide();
   const wording = useWording();
