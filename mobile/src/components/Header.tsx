@@ -1,7 +1,7 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, TARGET } from '../theme/tokens';
 import { themedStyles } from '../theme/useTheme';
@@ -19,6 +19,8 @@ export function Header({ title }: { title: string }): ReactNode {
   const { name } = useRoute();
   const insets = useSafeAreaInsets();
   const isTab = navigation.getState()?.type === 'tab';
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForLabel = isTab || width / Math.min(fontScale, MAX_TEXT_SCALE) >= 360;
   return (
     <View style={[styles.bar, { paddingTop: insets.top + 7 }]}>
       {!isTab && (
@@ -41,9 +43,11 @@ export function Header({ title }: { title: string }): ReactNode {
         >
           <View style={styles.safety}>
             <Icon name="lifebuoy" size={17} color="danger" />
-            <Text variant="caption" color="danger" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-              {t('safety.title')}
-            </Text>
+            {hasRoomForLabel && (
+              <Text variant="caption" color="danger" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+                {t('safety.title')}
+              </Text>
+            )}
           </View>
         </Tap>
       )}
@@ -68,7 +72,7 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
-  title: { flex: 1, marginHorizontal: 4 },
+  title: { flex: 1, minWidth: 0, marginHorizontal: 4 },
   tabTitle: { marginStart: 14 },
   safetyTarget: { minHeight: TARGET, justifyContent: 'center', paddingHorizontal: 4 },
   safety: {
