@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Cluster } from '../../components/Cluster';
 import { LineAccuracy } from '../../components/map/AboutLine';
+import { dotted } from '../../i18n/dotted';
 import { useFormat } from '../../i18n/useFormat';
 import { MapCard } from './MapCard';
 import type { MappedTrail } from './selection';
@@ -18,13 +19,21 @@ export function TrailCard({ trail, onFollow, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
-  const facts = [format.distance(trail.distanceKm), format.durationRange(trail.minutes), t(`guide.trail.${trail.difficulty}`)];
+  const facts = [
+    format.distance(trail.distanceKm),
+    format.durationRange(trail.minutes),
+    t(`guide.trail.${trail.difficulty}`),
+  ];
   return (
-    <MapCard title={trail.names} caption={facts.join(' · ')} picture={trail.picture} onClose={onClose}>
+    <MapCard title={trail.names} caption={dotted(...facts)} picture={trail.picture} onClose={onClose}>
       <LineAccuracy line={trail.line} />
       <Cluster>
         <Button kind="primary" icon="navigation-variant" label={t('map.follow.start')} onPress={onFollow} />
-        <Button icon="text-box-outline" label={t('map.details')} onPress={() => navigation.navigate('Trail', { id: trail.id })} />
+        <Button
+          icon="text-box-outline"
+          label={t('map.details')}
+          onPress={() => navigation.navigate('Trail', { id: trail.id })}
+        />
       </Cluster>
     </MapCard>
   );
