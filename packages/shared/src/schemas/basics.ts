@@ -73,3 +73,12 @@ export const pictureSchema = z.discriminatedUnion('kind', [
   }),
 ]);
 export type Picture = z.infer<typeof pictureSchema>;
+
+/** Fields of anything that has a page of its own and can be searched for. */
+export const namedFields = {
+  nameLocal: turkishSchema,
+  names: textSchema,
+  aliases: aliasesSchema,
+  description: textSchema,
+  picture: pictureSchema,
+};

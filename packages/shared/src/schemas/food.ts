@@ -9,11 +9,7 @@ const usuallyContainsSchema = z.array(foodstuffSchema).check(z.maxLength(8));
 
 export const foodSchema = z.strictObject({
   id: slugSchema,
-  nameLocal: turkishSchema,
-  names: textSchema,
-  aliases: aliasesSchema,
-  description: textSchema,
-  picture: pictureSchema,
+  ...namedFields,
   category: z.enum(['main', 'soup', 'snack', 'sweet', 'drink']),
   regionId: z.nullable(slugSchema),
   usuallyContains: usuallyContainsSchema,

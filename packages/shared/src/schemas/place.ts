@@ -1,19 +1,17 @@
 import * as z from 'zod/mini';
 import { WEEK } from '../rules/plainDate';
 import {
-  aliasesSchema,
   checkedFields,
+  namedFields,
   clockTimeSchema,
   factStatusSchema,
   latitudeSchema,
   longitudeSchema,
   notesSchema,
-  pictureSchema,
   plainDateSchema,
   quotedFields,
   slugSchema,
   textSchema,
-  turkishSchema,
   visitMinutesSchema,
   webUrlSchema,
 } from './basics';
@@ -75,11 +73,7 @@ export type Fee = z.infer<typeof feeSchema>;
 
 const siteFields = {
   id: slugSchema,
-  nameLocal: turkishSchema,
-  names: textSchema,
-  aliases: aliasesSchema,
-  description: textSchema,
-  picture: pictureSchema,
+  ...namedFields,
   lat: latitudeSchema,
   lon: longitudeSchema,
   position: z.enum(['sourced', 'single-source', 'approximate']),

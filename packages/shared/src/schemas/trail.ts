@@ -1,15 +1,13 @@
 import * as z from 'zod/mini';
 import {
-  aliasesSchema,
   checkedFields,
+  namedFields,
   latitudeSchema,
   longitudeSchema,
   notesSchema,
-  pictureSchema,
   rangeSchema,
   slugSchema,
   textSchema,
-  turkishSchema,
 } from './basics';
 
 /** An unbroken run of [lat, lon] points. GeoJSON has them the other way round. */
@@ -35,11 +33,7 @@ export type TrailLine = z.infer<typeof trailLineSchema>;
 
 export const trailSchema = z.strictObject({
   id: slugSchema,
-  nameLocal: turkishSchema,
-  names: textSchema,
-  aliases: aliasesSchema,
-  description: textSchema,
-  picture: pictureSchema,
+  ...namedFields,
   regionId: z.nullable(slugSchema),
   distanceKm: z.number().check(z.positive(), z.lte(100)),
   minutes: rangeSchema,

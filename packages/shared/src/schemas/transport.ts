@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import {
-  aliasesSchema,
   checkedFields,
+  namedFields,
   factStatusSchema,
   latitudeSchema,
   longitudeSchema,
@@ -11,7 +11,6 @@ import {
   rangeSchema,
   slugSchema,
   textSchema,
-  turkishSchema,
 } from './basics';
 
 export const transportLinkSchema = z.strictObject({
@@ -36,11 +35,7 @@ export type TransportLink = z.infer<typeof transportLinkSchema>;
 export const terminalSchema = z.strictObject({
   id: slugSchema,
   category: z.enum(['airport', 'bus-station']),
-  nameLocal: turkishSchema,
-  names: textSchema,
-  aliases: aliasesSchema,
-  description: textSchema,
-  picture: pictureSchema,
+  ...namedFields,
   lat: latitudeSchema,
   lon: longitudeSchema,
   accessNotes: notesSchema,
