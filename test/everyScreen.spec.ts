@@ -6,9 +6,10 @@ import { tour, TOUR_START } from './support/tour';
 
 const LANGUAGES = readdirSync('mobile/src/i18n/locales');
 const AREAS = readdirSync('mobile/src/i18n/locales/en').map((file) => file.replace('.json', ''));
+// A plain \b would find "nan" in the Turkish "alınan".
 const UNWORDED = new RegExp(
-  `\\{\\{|\\b(undefined|NaN)\\b|\\[object|^(${AREAS.join('|')})\\.[a-z]\\S*$`,
-  'im',
+  `\\{\\{|(?<!\\p{sc=Latin})(undefined|NaN)(?!\\p{sc=Latin})|\\[object|^(${AREAS.join('|')})\\.[a-z]\\S*$`,
+  'imu',
 );
 
 test.use({ reducedMotion: 'reduce' });

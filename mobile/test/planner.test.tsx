@@ -35,7 +35,7 @@ test("the day chosen in this phone's own picker is saved as a plain date", async
       ? screen.UNSAFE_getByType(DateTimePicker).props
       : DateTimePickerAndroid.open.mock.lastCall[0],
   );
-  act(() => picker.onValueChange({}, new Date(2027, 5, 2, 23, 59)));
+  await act(async () => picker.onValueChange({}, new Date(2027, 5, 2, 23, 59)));
   await tap('Save');
   await waitFor(() =>
     expect(storage.read('routes')).toMatchObject([{ name: 'Our weekend', startDate: '2027-06-02' }]),

@@ -1,4 +1,5 @@
-import { configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure, fireEventAsync, render, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { App } from '../../src/App';
 import { phone } from '../../src/device/phone';
@@ -7,6 +8,8 @@ import { memoryStorage, RETURNING_VISITOR } from './memoryStorage';
 export { memoryStorage, RETURNING_VISITOR };
 
 configure({ asyncUtilTimeout: 60_000 });
+// Query tells its observers from a timer, which may fire between two steps of a test.
+notifyManager.setNotifyFunction((notify) => act(notify));
 
 const NO_SIGNAL = { isOnline: async () => false, watch: () => () => {} };
 
@@ -37,5 +40,5 @@ export function renderApp({
 }
 
 export async function tap(name, role = 'button') {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  await fireEventAsync.press(await screen.findByRole(role, { name }));
 }

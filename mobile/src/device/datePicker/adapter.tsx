@@ -32,7 +32,7 @@ function AndroidDialog({ mode, value, onChange, onClose }: PickerProps): ReactNo
       onError: onClose,
     }),
   );
-  useEffect(() => open(), []);
+  useEffect(() => void open(), []);
   return null;
 }
 
@@ -41,7 +41,7 @@ function IosInline({ mode, label, value, onChange }: PickerProps): ReactNode {
   const { locale } = useFormat();
   // It reports only changes, so the value that it opens on could not be chosen otherwise.
   const takeShown = useEffectEvent(() => onChange(value));
-  useEffect(() => takeShown(), []);
+  useEffect(() => void takeShown(), []);
   return (
     <DateTimePicker
       accessibilityLabel={label}
