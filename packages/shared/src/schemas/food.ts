@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { aliasesSchema, checkedFields, pictureSchema, slugSchema, textSchema, turkishSchema } from './basics';
+import { aliasesSchema, checkedFields, namedFields, slugSchema, textSchema, turkishSchema } from './basics';
 
 export const foodstuffSchema = z.enum(['meat', 'wheat', 'milk', 'egg', 'nuts', 'sesame', 'fish', 'alcohol']);
 export type Foodstuff = z.infer<typeof foodstuffSchema>;
