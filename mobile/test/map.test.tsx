@@ -5,22 +5,6 @@ import { adapter as google } from '../src/device/googleMap/adapter';
 import '../src/gestures/parts';
 import { renderApp, tap } from './support';
 
-jest.mock('react-native-maps', () => {
-  const { View } = jest.requireActual('react-native');
-  const part = () =>
-    function Part({ children }) {
-      return <View>{children}</View>;
-    };
-  return {
-    __esModule: true,
-    default: part(),
-    Marker: part(),
-    Polyline: part(),
-    Circle: part(),
-    PROVIDER_GOOGLE: 'google',
-  };
-});
-
 const FIX = { lat: 38.6431, lon: 34.8289, accuracyM: 8, at: new Date('2027-05-10T07:00:00Z') };
 
 async function openMap({ online, googleMap = google }) {

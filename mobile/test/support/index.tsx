@@ -1,5 +1,4 @@
-import { notifyManager } from '@tanstack/react-query';
-import { act, configure, fireEventAsync, render, screen } from '@testing-library/react-native';
+import { configure, fireEventAsync, render, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { App } from '../../src/App';
 import { phone } from '../../src/device/phone';
@@ -8,8 +7,15 @@ import { memoryStorage, RETURNING_VISITOR } from './memoryStorage';
 export { memoryStorage, RETURNING_VISITOR };
 
 configure({ asyncUtilTimeout: 60_000 });
-// Query tells its observers from a timer, which may fire between two steps of a test.
-notifyManager.setNotifyFunction((notify) => act(notify));
+
+beforeEach(() => {
+  // The whole app runs on real timers, so loads and animations rightly draw between a test's steps, outside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  jest.spyOn(console, 'error').mockClear();
+});
+
+// A boundary would otherwise hide a part's crash from the test.
+afterEach(() => expect(console.error).not.toHaveBeenCalled());
 
 const NO_SIGNAL = { isOnline: async () => false, watch: () => () => {} };
 
