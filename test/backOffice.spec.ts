@@ -127,7 +127,7 @@ test('a click on the map moves the pin, and restoring the earlier edition moves 
   const latitude = office.getByLabel('Latitude');
   const before = await latitude.inputValue();
   await office.getByRole('img', { name: 'Map of the position' }).click({ position: { x: 200, y: 50 } });
-  expect(Number(await latitude.inputValue())).toBeCloseTo(Number(before) + 0.00335, 4);
+  await expect.poll(() => latitude.inputValue().then(Number)).toBeCloseTo(Number(before) + 0.00335, 4);
   await press(office, 'Add temporary closure');
   await office.getByLabel('Notice in English').fill('Closed for repairs.');
   await saveDraft(office);

@@ -83,7 +83,7 @@ test('the outlook is rated, warned about and marked as not official', async ({ a
   }
   await app.screenshot('balloons-red-for-tomorrow', 1500);
   await page.getByRole('link', { name: 'Open the official page' }).click();
-  expect(await app.handovers()).toContainEqual({
+  await expect.poll(app.handovers).toContainEqual({
     kind: 'link',
     url: 'https://shmkapadokya.kapadokya.edu.tr/',
   });

@@ -15,9 +15,9 @@ test('acceptance 11: the private filter leaves only private offers, and "Book" o
   await expect(offers(page)).toHaveText(Array(8).fill(/^PRIVATE/));
 
   await offers(page).first().getByRole('link', { name: 'Book' }).click();
-  expect(await app.handovers()).toEqual([
-    { kind: 'link', url: expect.stringMatching(/^https:\/\/.*private/) },
-  ]);
+  await expect
+    .poll(app.handovers)
+    .toEqual([{ kind: 'link', url: expect.stringMatching(/^https:\/\/.*private/) }]);
 });
 
 test('offers sort by price, and up to three compare side by side', async ({ app, page }) => {

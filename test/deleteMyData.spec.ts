@@ -56,10 +56,12 @@ test('acceptance 12: "Delete my data" empties every store and table, and returns
   await page.getByRole('button', { name: 'Start exploring' }).click();
   await app.openTab('Plan');
   await expect(page.getByText('No routes yet')).toBeVisible();
-  expect(await app.stored('settings')).toMatchObject({
-    installId: expect.not.stringMatching(installId),
-    notifyMorning: false,
-  });
+  await expect
+    .poll(() => app.stored('settings'))
+    .toMatchObject({
+      installId: expect.not.stringMatching(installId),
+      notifyMorning: false,
+    });
 });
 
 test('offline, the deletion request waits, and is sent after a restart once there is a signal', async ({

@@ -20,7 +20,9 @@ test('First run takes a language, theme and currency, and they outlive a restart
 
   await app.restart();
   await expect(page.getByRole('tablist')).toHaveCSS('background-color', 'rgb(35, 29, 23)');
-  expect(await app.stored('settings')).toMatchObject({ lang: 'tr', theme: 'dark', homeCurrency: 'KRW' });
+  await expect
+    .poll(() => app.stored('settings'))
+    .toMatchObject({ lang: 'tr', theme: 'dark', homeCurrency: 'KRW' });
 });
 
 test('with no signal, each of the six lists opens a page with its sources', async ({ app, page }) => {
@@ -88,9 +90,9 @@ test("unverified hours quote the official source with its date, and keep others'
   await expect(hours).toContainText('17:30');
 
   await hours.getByRole('link', { name: 'Official page' }).click();
-  expect(await app.handovers()).toEqual([
-    { kind: 'link', url: expect.stringMatching(/^https:\/\/turkishmuseums\.com\//) },
-  ]);
+  await expect
+    .poll(app.handovers)
+    .toEqual([{ kind: 'link', url: expect.stringMatching(/^https:\/\/turkishmuseums\.com\//) }]);
 });
 
 test('a page says that it may be outdated once its check is over twelve months old', async ({
@@ -115,9 +117,11 @@ test('directions open the maps app for walking, driving and transit', async ({ a
     await button(page.getByRole('dialog'), mode).click();
     await expect(page.getByRole('dialog')).toHaveCount(0);
   }
-  expect((await app.handovers()).map(({ url }) => url)).toEqual(
-    ['walking', 'driving', 'transit'].map(
-      (mode) => `https://www.google.com/maps/dir/?api=1&destination=38.63044,34.80532&travelmode=${mode}`,
-    ),
-  );
+  await expect
+    .poll(async () => (await app.handovers()).map(({ url }) => url))
+    .toEqual(
+      ['walking', 'driving', 'transit'].map(
+        (mode) => `https://www.google.com/maps/dir/?api=1&destination=38.63044,34.80532&travelmode=${mode}`,
+      ),
+    );
 });

@@ -150,7 +150,7 @@ test('with the camera denied the gallery still works, and a useless photo says w
   await openTranslator(app, page);
   await button(page, /^Camera/).click();
   await button(page, 'Open phone settings').click();
-  expect(await app.handovers()).toContainEqual({ kind: 'settings' });
+  await expect.poll(app.handovers).toContainEqual({ kind: 'settings' });
   await pickFromGallery(page, Buffer.from('not a picture'));
   await expect(page.getByRole('alert')).toContainText('could not be read');
   await pickFromGallery(page, blank);

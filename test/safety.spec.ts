@@ -16,7 +16,7 @@ test('acceptance 10: with location denied, "I\'m lost" says so and links to sett
   await tap(page, 'Call 112');
 
   await expect(page.getByText('Periyol does not dispatch help')).toBeVisible();
-  expect(await app.handovers()).toEqual([{ kind: 'settings' }, { kind: 'link', url: 'tel:112' }]);
+  await expect.poll(app.handovers).toEqual([{ kind: 'settings' }, { kind: 'link', url: 'tel:112' }]);
 });
 
 test('a phone with no dialler shows 112 in large type', async ({ app, page }) => {
@@ -43,13 +43,15 @@ test('an old fix is called last known, with its time, age and accuracy, on scree
   await expect(page.getByText('±8 m · 25 minutes ago')).toBeVisible();
   await tap(page, 'Share location');
 
-  expect((await app.handovers()).at(-1).text.split('\n')).toEqual([
-    `${lastKnown} · ±8 m`,
-    'Latitude: 38.65000',
-    'Longitude: 34.84000',
-    'Nearest town in the guide: Göreme, 1.3 km south-west in a straight line',
-    'https://www.google.com/maps/search/?api=1&query=38.65000,34.84000',
-  ]);
+  await expect
+    .poll(async () => (await app.handovers()).at(-1)?.text?.split('\n'))
+    .toEqual([
+      `${lastKnown} · ±8 m`,
+      'Latitude: 38.65000',
+      'Longitude: 34.84000',
+      'Nearest town in the guide: Göreme, 1.3 km south-west in a straight line',
+      'https://www.google.com/maps/search/?api=1&query=38.65000,34.84000',
+    ]);
 });
 
 test('with no fix after 30 seconds it says so, and a late fix shows by itself', async ({ app, page }) => {
@@ -64,7 +66,7 @@ test('with no fix after 30 seconds it says so, and a late fix shows by itself', 
   await expect(page.getByText('No position yet')).toBeVisible();
   await expect(page.getByText('Latitude')).toHaveCount(0);
   await tap(page, 'Call 112');
-  expect(await app.handovers()).toEqual([{ kind: 'link', url: 'tel:112' }]);
+  await expect.poll(app.handovers).toEqual([{ kind: 'link', url: 'tel:112' }]);
 
   await app.setControls({ position: IN_A_VALLEY });
   await expect(page.getByText('38.65000')).toBeVisible();
@@ -101,7 +103,7 @@ test.describe('when a screen crashes', () => {
     });
     await page.getByRole('button', { name: 'Uçhisar Castle' }).first().click();
     await tap(page, 'Call 112');
-    expect(await app.handovers()).toEqual([{ kind: 'link', url: 'tel:112' }]);
+    await expect.poll(app.handovers).toEqual([{ kind: 'link', url: 'tel:112' }]);
 
     await page.evaluate(() => (window.mended = true));
     await tap(page, 'Try again');

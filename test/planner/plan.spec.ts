@@ -38,7 +38,7 @@ test('acceptance 01: Plan starts empty, and one tap on the 2-day plan gives a ro
   await tap(page, 'Back');
   await tap(page, /^Add to my plan: Two days/);
   await expect(stop(page, 'Uçhisar Castle'), 'the ready-made plan is untouched').toBeVisible();
-  expect(await app.stored('routes')).toHaveLength(2);
+  await expect.poll(() => app.stored('routes')).toHaveLength(2);
 });
 
 test('Add to Route starts a first route, and then offers its days', async ({ app, page }) => {
@@ -69,7 +69,7 @@ for (const timezoneId of ['Asia/Seoul', 'Europe/Istanbul', 'America/Los_Angeles'
       await tap(page, 'Save');
       await tap(page, 'Add a day');
       await expect(page.getByRole('radio', { name: 'Day 2 · 11 May' })).toBeChecked();
-      expect(await app.stored('routes')).toMatchObject([{ startDate: '2027-05-10' }]);
+      await expect.poll(() => app.stored('routes')).toMatchObject([{ startDate: '2027-05-10' }]);
 
       await app.restart();
       await openRoute({ app, page }, '10 May – 11 May');
@@ -120,7 +120,7 @@ test('a deleted route comes back with Undo', async ({ app, page }) => {
   await expect(shown(page, 'No routes yet')).toBeVisible();
   await tap(page, 'Undo');
   await expect(button(page, /Starts in 3 days.*Trip/)).toBeVisible();
-  expect(await app.stored('routes')).toEqual([route]);
+  await expect.poll(() => app.stored('routes')).toEqual([route]);
 });
 
 test('a damaged, oversized, newer or foreign file gets its own message and changes nothing', async ({
@@ -140,7 +140,7 @@ test('a damaged, oversized, newer or foreign file gets its own message and chang
     await chooser.setFiles({ name: 'trip.json', mimeType: 'application/json', buffer: Buffer.from(text) });
     await expect(page.getByRole('alert')).toContainText(message);
   }
-  expect(await app.stored('routes')).toEqual([route]);
+  await expect.poll(() => app.stored('routes')).toEqual([route]);
 });
 
 test('the plan without a car names its minibuses with their sources, and adds up the known fees', async ({
