@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { Children, useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import { Children, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type RefreshControlProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsDrawn } from '../hooks/useIsDrawn';
 import { COLUMN, GUTTER } from '../theme/tokens';
 import { themedStyles } from '../theme/useTheme';
 import { Header } from './Header';
@@ -26,7 +27,7 @@ export function Screen({ title, scroll = true, hero, footer, refreshControl, chi
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   // The top of a long page is drawn first, so that it answers a tap at once.
-  const isWhole = useDeferredValue(true, !scroll);
+  const isWhole = useIsDrawn();
   const hasTabBar = useNavigation().getState()?.type === 'tab';
   return (
     <View style={[styles.page, !hasTabBar && { paddingBottom: insets.bottom }]}>

@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useListing } from '../../guide/useGuide';
 import { useGuideSearch } from '../../guide/useGuideSearch';
+import { useIsDrawn } from '../../hooks/useIsDrawn';
 import { ExploreRow } from './ExploreRow';
 import { ExploreTop } from './ExploreTop';
 import { ListChips } from './ListChips';
@@ -40,7 +41,7 @@ export function ExploreScreen(): ReactNode {
   );
 
   // The cards fade in anyway, so the hero and the search field need not wait for them.
-  const drawnRows = useDeferredValue(true, false) ? rows : null;
+  const drawnRows = useIsDrawn() ? rows : null;
 
   const header = (
     <>
