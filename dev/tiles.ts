@@ -20,7 +20,10 @@ async function fingerprint(job: TileJob): Promise<string> {
 }
 
 /** Draws the tiles unless nothing has changed since last time. Null where there are none and Mapnik is missing. */
-export async function prepareTiles({ extract, folder }: Pick<TileJob, 'extract' | 'folder'>): Promise<string | null> {
+export async function prepareTiles({
+  extract,
+  folder,
+}: Pick<TileJob, 'extract' | 'folder'>): Promise<string | null> {
   const job = await guideTileJob({ extract, pathFiles: [], folder });
   const [wanted, stampFile] = [await fingerprint(job), `${path.resolve(folder)}.stamp`];
   const hasTiles = (await listTileFiles(folder)).length > 0;

@@ -20,9 +20,12 @@ async function buildMap(): Promise<void> {
   if (values.help) return console.log(USAGE);
   const [extract = mapExtract, ...surplus] = positionals;
   if (surplus.length > 0) throw new Error(USAGE);
-  if (extract === undefined) console.log("No extract is named, so the map has only the guide's towns and valley paths.");
+  if (extract === undefined)
+    console.log("No extract is named, so the map has only the guide's towns and valley paths.");
 
-  const count = await buildWithProgress(await guideTileJob({ extract, pathFiles: values.paths, folder: values.out }));
+  const count = await buildWithProgress(
+    await guideTileJob({ extract, pathFiles: values.paths, folder: values.out }),
+  );
   console.log(`${count} tiles are in ${values.out}.`);
 }
 

@@ -14,6 +14,9 @@ export const mapStore = defineStore<MapChoices>({
   parse(data) {
     const { layers, prefersOwnMap } = data as Partial<MapChoices>;
     if (!Array.isArray(layers)) throw new TypeError('Bad map layers');
-    return { layers: MAP_LAYERS.filter((layer) => layers.includes(layer)), prefersOwnMap: prefersOwnMap === true };
+    return {
+      layers: MAP_LAYERS.filter((layer) => layers.includes(layer)),
+      prefersOwnMap: prefersOwnMap === true,
+    };
   },
 });

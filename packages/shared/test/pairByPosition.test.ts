@@ -97,12 +97,10 @@ test('a page at any angle, in any order, keeps each price with its dish', () => 
       (shuffled, degrees) => {
         const [cos, sin] = [Math.cos((degrees * Math.PI) / 180), Math.sin((degrees * Math.PI) / 180)];
         const turn = ({ x, y }: { x: number; y: number }) => ({ x: x * cos - y * sin, y: x * sin + y * cos });
-        const turned = shuffled
-          .map(upright)
-          .map(({ text, corners: [a, b, c, d] }) => ({
-            text,
-            corners: [turn(a), turn(b), turn(c), turn(d)] as const,
-          }));
+        const turned = shuffled.map(upright).map(({ text, corners: [a, b, c, d] }) => ({
+          text,
+          corners: [turn(a), turn(b), turn(c), turn(d)] as const,
+        }));
         expect(read(turned)).toEqual(menu);
       },
     ),

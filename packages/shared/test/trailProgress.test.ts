@@ -2,7 +2,14 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { daylightMinutesLeft } from '../src/rules/daylight';
 import { lineLengthKm, nearestTrail } from '../src/rules/trailLine';
-import { followLine, kmToGo, lineFit, minutesToGo, turnRound, type TrailProgress } from '../src/rules/trailProgress';
+import {
+  followLine,
+  kmToGo,
+  lineFit,
+  minutesToGo,
+  turnRound,
+  type TrailProgress,
+} from '../src/rules/trailProgress';
 import { writeGpx } from '../src/rules/writeGpx';
 import type { TrailLine } from '../src/schemas/trail';
 
@@ -14,11 +21,16 @@ const lineOf = (...segments: Step[][]): TrailLine => ({
   accuracy: 'unchecked',
   credit: 'A & B',
 });
-const NORTHWARD = lineOf([[0, 0], [0, 1000], [0, 2000]]);
+const NORTHWARD = lineOf([
+  [0, 0],
+  [0, 1000],
+  [0, 2000],
+]);
 
 function walk(steps: Step[], line = NORTHWARD) {
   const trace: TrailProgress[] = [];
-  for (const step of steps) trace.push(followLine(trace.at(-1) ?? null, { ...at(step), accuracyM: step[2] ?? 8 }, line));
+  for (const step of steps)
+    trace.push(followLine(trace.at(-1) ?? null, { ...at(step), accuracyM: step[2] ?? 8 }, line));
   return { standings: trace.map(({ standing }) => standing), last: trace.at(-1) as TrailProgress };
 }
 const sideways = (...easts: number[]) => easts.map((east): Step => [east, 500]);
@@ -26,7 +38,11 @@ const along = (...norths: number[]) => norths.map((north): Step => [0, north]);
 
 describe('distance to go', () => {
   it('is measured along the line, not across its bend', () => {
-    const bend = lineOf([[0, 0], [0, 1000], [1000, 1000]]);
+    const bend = lineOf([
+      [0, 0],
+      [0, 1000],
+      [1000, 1000],
+    ]);
     expect(kmToGo(walk(along(400), bend).last, bend)).toBeCloseTo(1.6, 2);
   });
 
@@ -38,18 +54,42 @@ describe('distance to go', () => {
   });
 
   it('stays on its arm of a hairpin', () => {
-    const hairpin = lineOf([[0, 0], [0, 500], [20, 500], [20, 0]]);
-    expect(walk([[0, 100], [13, 110]], hairpin).last.alongMetres).toBeCloseTo(110, 0);
+    const hairpin = lineOf([
+      [0, 0],
+      [0, 500],
+      [20, 500],
+      [20, 0],
+    ]);
+    expect(
+      walk(
+        [
+          [0, 100],
+          [13, 110],
+        ],
+        hairpin,
+      ).last.alongMetres,
+    ).toBeCloseTo(110, 0);
   });
 
   it('is the whole loop at the start of a loop', () => {
-    const loop = lineOf([[0, 0], [0, 500], [500, 500], [500, 0], [5, 0]]);
+    const loop = lineOf([
+      [0, 0],
+      [0, 500],
+      [500, 500],
+      [500, 0],
+      [5, 0],
+    ]);
     expect(kmToGo(walk([[9, 0]], loop).last, loop)).toBeGreaterThan(1.9);
   });
 
   it('gives a time only for a line within a fifth of the stated distance', () => {
     const stated = (distanceKm: number) => ({ distanceKm, minutes: { low: 50, high: 70 }, line: NORTHWARD });
-    expect([1.6, 1.7, 2.45, 2.55].map((km) => lineFit(stated(km)))).toEqual(['longer', 'whole', 'whole', 'shorter']);
+    expect([1.6, 1.7, 2.45, 2.55].map((km) => lineFit(stated(km)))).toEqual([
+      'longer',
+      'whole',
+      'whole',
+      'shorter',
+    ]);
     expect([2.2, 4.3].map((km) => minutesToGo(0.9, stated(km)))).toEqual([30, null]);
   });
 });
@@ -57,14 +97,20 @@ describe('distance to go', () => {
 describe('leaving the line', () => {
   it('is told with its distance, once, however the fix wavers at the limit', () => {
     expect(walk(sideways(0, 80)).last.awayMetres).toBeCloseTo(80, 0);
-    expect(walk(sideways(0, 45, 52, 44, 51, 35, 20, 44)).standings.join(' ')).toBe('on on off off off off on on');
+    expect(walk(sideways(0, 45, 52, 44, 51, 35, 20, 44)).standings.join(' ')).toBe(
+      'on on off off off off on on',
+    );
   });
 
   it('is never told to a walker whose fixes are as good as they claim', () => {
     const fix = fc.tuple(fc.integer({ min: -100, max: 100 }), fc.nat(2000), fc.integer({ min: 3, max: 500 }));
     fc.assert(
       fc.property(fc.array(fix), (fixes) => {
-        const steps = fixes.map(([share, north, accuracy]): Step => [(share / 100) * accuracy, north, accuracy]);
+        const steps = fixes.map(([share, north, accuracy]): Step => [
+          (share / 100) * accuracy,
+          north,
+          accuracy,
+        ]);
         expect(walk([[0, 0], ...steps]).standings).not.toContain('off');
       }),
       { seed: 5 },
@@ -88,7 +134,16 @@ describe('leaving the line', () => {
 });
 
 it('finds the trail whose line, not whose end, is nearest', () => {
-  const trails = [{ line: null }, { line: lineOf([[400, 500], [900, 500]]) }, { line: NORTHWARD }];
+  const trails = [
+    { line: null },
+    {
+      line: lineOf([
+        [400, 500],
+        [900, 500],
+      ]),
+    },
+    { line: NORTHWARD },
+  ];
   expect(nearestTrail(at([100, 500]), trails)?.trail).toBe(trails[2]);
 });
 
@@ -99,7 +154,11 @@ it("counts daylight by Cappadocia's sun", () => {
 });
 
 it('writes GPX that keeps segments apart and text as text', () => {
-  const gpx = writeGpx({ name: '<Güllüdere>', caveat: 'Unchecked', line: lineOf(along(0, 10), along(50, 60)) });
+  const gpx = writeGpx({
+    name: '<Güllüdere>',
+    caveat: 'Unchecked',
+    line: lineOf(along(0, 10), along(50, 60)),
+  });
   expect(gpx.match(/<trkseg>/g)).toHaveLength(2);
   expect(gpx).toContain('<trkpt lat="38.64" lon="34.83"/>');
   expect(gpx).toContain('<name>&#60;Güllüdere&#62;</name>');

@@ -22,7 +22,9 @@ export class NodeTable {
 
   find(id: number): Position | undefined {
     const idOf = (row = 0): number => this.ids[row] ?? 0;
-    const rows = (this.rowsById ??= new Uint32Array(this.count).map((_, row) => row).sort((one, other) => idOf(one) - idOf(other)));
+    const rows = (this.rowsById ??= new Uint32Array(this.count)
+      .map((_, row) => row)
+      .sort((one, other) => idOf(one) - idOf(other)));
     let [low, high] = [0, rows.length];
     while (low < high) {
       const middle = (low + high) >>> 1;

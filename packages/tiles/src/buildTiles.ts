@@ -26,13 +26,12 @@ export async function buildTiles({ tiles, folder, onProgress, ...sources }: Tile
   const mapnik = loadMapnik();
   await checkReplaceable(folder);
   const index = indexTiles(tiles);
-  
 
   await mkdir(folder, { recursive: true });
   const workshop = await mkdtemp(`${path.resolve(folder)}-`);
   try {
     const roleFiles = await writeRoleFiles(readFeatures(sources, index), workshop);
-const fresh = path.join(workshop, 'new');
+    const fresh = path.join(workshop, 'new');
     const count = await renderTiles(mapnik, { roleFiles, tiles, folder: fresh, onProgress });
     await writeFile(path.join(fresh, TILE_INDEX_FILE), JSON.stringify(index));
     await rename(folder, path.join(workshop, 'old'));

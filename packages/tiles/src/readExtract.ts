@@ -9,7 +9,6 @@ import { encloses, isRing, joinRings } from './rings';
 /** Kept beyond the guide's area, so that roads run off the map instead of stopping short of its edge. */
 const MARGIN_DEGREES = 0.05;
 
-
 function isNearArea({ lat, lon }: Point): boolean {
   const { south, north, west, east } = GUIDE_AREA;
   return Math.max(south - lat, lat - north, west - lon, lon - east) <= MARGIN_DEGREES;
@@ -19,8 +18,6 @@ function isNearArea({ lat, lon }: Point): boolean {
 class Clipper {
   readonly nodes = new NodeTable();
   private readonly outlines = new Map<number, number[]>();
-
-  
 
   take(element: OsmElement): MapFeature[] {
     const tags = element.tags ?? {};
@@ -77,8 +74,8 @@ class Clipper {
     const runs: Position[][] = [[]];
     for (const id of nodeIds) {
       const position = this.nodes.find(id);
- if (position) runs.at(-1)?.push(position);
- else runs.push([]);
+      if (position) runs.at(-1)?.push(position);
+      else runs.push([]);
     }
     return runs;
   }

@@ -38,9 +38,17 @@ function isUnseenBuilding({ layer, geometry }: MapFeature, index: TileIndex): bo
 }
 
 /** Everything that the tiles of this index will show. */
-export async function* readFeatures({ extract, pathFiles, towns }: MapSources, index: TileIndex): AsyncGenerator<MapFeature> {
+export async function* readFeatures(
+  { extract, pathFiles, towns }: MapSources,
+  index: TileIndex,
+): AsyncGenerator<MapFeature> {
   for (const { nameLocal, category, lat, lon } of towns) {
-    yield { layer: 'labels', kind: `guide-${category}`, name: nameLocal, geometry: { type: 'Point', coordinates: [lon, lat] } };
+    yield {
+      layer: 'labels',
+      kind: `guide-${category}`,
+      name: nameLocal,
+      geometry: { type: 'Point', coordinates: [lon, lat] },
+    };
   }
   for (const file of pathFiles) yield* await readPaths(file);
   if (extract === undefined) return;

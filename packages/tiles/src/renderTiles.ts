@@ -102,7 +102,9 @@ export async function renderTiles(
       await draw(mapnik, sources, sheet, image);
       // A palette caches its look-ups without a lock, so tiles encoded side by side cannot share one.
       await Promise.all(
-        sheet.tiles.map((tile) => cutOut(image, new mapnik.Palette(inks, 'rgb'), tile, path.join(folder, tilePath(theme, tile)))),
+        sheet.tiles.map((tile) =>
+          cutOut(image, new mapnik.Palette(inks, 'rgb'), tile, path.join(folder, tilePath(theme, tile))),
+        ),
       );
       done += sheet.tiles.length;
       onProgress?.(done, tiles.length * TILE_THEMES.length);

@@ -3,12 +3,19 @@ import path from 'node:path';
 import { roleName, type MapFeature } from './features';
 
 /** Sorts features into one GeoJSON file for each role, for Mapnik to read. Returns the files by role name. */
-export async function writeRoleFiles(features: AsyncIterable<MapFeature>, folder: string): Promise<Map<string, string>> {
+export async function writeRoleFiles(
+  features: AsyncIterable<MapFeature>,
+  folder: string,
+): Promise<Map<string, string>> {
   const files = new Map<string, string>();
   for await (const feature of features) {
     const role = roleName(feature);
     const file = path.join(folder, `${role}.geojson`);
-    const json = JSON.stringify({ type: 'Feature', properties: { name: feature.name }, geometry: feature.geometry });
+    const json = JSON.stringify({
+      type: 'Feature',
+      properties: { name: feature.name },
+      geometry: feature.geometry,
+    });
     appendFileSync(file, (files.has(role) ? ',' : '{"type":"FeatureCollection","features":[') + json);
     files.set(role, file);
   }

@@ -12,7 +12,9 @@ import { nodes, relations, TILE, ways } from './smallTown';
 import { writeExtract } from './writeExtract';
 
 const TOWN = writeExtract(nodes, ways, relations);
-const hasMapnik = await Promise.resolve().then(loadMapnik).then(Boolean, () => false);
+const hasMapnik = await Promise.resolve()
+  .then(loadMapnik)
+  .then(Boolean, () => false);
 let root: string;
 
 beforeEach(async () => void (root = await mkdtemp(join(tmpdir(), 'tiles-'))));
@@ -29,19 +31,29 @@ const readTile = (theme: TileTheme) => readFile(join(root, 'tiles', tilePath(the
 describe.runIf(hasMapnik)('building tiles', () => {
   it.each(['light', 'dark'] as const)('draws every kind of feature where it lies, in %s', async (theme) => {
     await build(TOWN);
-    const pixels = await sharp(await readTile(theme)).removeAlpha().raw().toBuffer();
-    const at = (x: number, y: number) => `#${pixels.toString('hex', (y * 512 + x) * 3, (y * 512 + x + 1) * 3).toUpperCase()}`;
-    const row = (y: number, from: number, to: number) => Array.from({ length: to - from }, (_, step) => at(from + step, y));
+    const pixels = await sharp(await readTile(theme))
+      .removeAlpha()
+      .raw()
+      .toBuffer();
+    const at = (x: number, y: number) =>
+      `#${pixels.toString('hex', (y * 512 + x) * 3, (y * 512 + x + 1) * 3).toUpperCase()}`;
+    const row = (y: number, from: number, to: number) =>
+      Array.from({ length: to - from }, (_, step) => at(from + step, y));
     const palette = PALETTES[theme];
 
     expect(pixels).toHaveLength(512 * 512 * 3);
     expect([at(250, 40), at(10, 100), at(250, 150)]).toEqual([palette.main, palette.minor, palette.water]);
     expect([at(50, 250), at(150, 250)]).toEqual([palette.building, palette.wood]);
-    expect({ lake: at(300, 280), island: at(380, 360) }).toEqual({ lake: palette.water, island: palette.ground });
+    expect({ lake: at(300, 280), island: at(380, 360) }).toEqual({
+      lake: palette.water,
+      island: palette.ground,
+    });
     expect(row(100, 0, 512)).toContain(palette.streetName);
     expect(row(470, 60, 140)).toContain(palette.village);
     expect(new Set(row(180, 0, 190)).size, 'the dashed path').toBeGreaterThan(1);
-    expect(new Set(row(180, 210, 290)), 'where the path is outside the area').toEqual(new Set([palette.ground]));
+    expect(new Set(row(180, 210, 290)), 'where the path is outside the area').toEqual(
+      new Set([palette.ground]),
+    );
     expect(new Set(row(200, 0, 512)), 'the unbuilt road').toEqual(new Set([palette.ground]));
   });
 
@@ -50,15 +62,23 @@ describe.runIf(hasMapnik)('building tiles', () => {
     const first = await readTile('light');
     await build(TOWN);
     expect(await readTile('light')).toEqual(first);
-    expect(await listTileFiles(join(root, 'tiles'))).toEqual([tilePath('dark', TILE), 'index.json', tilePath('light', TILE)]);
+    expect(await listTileFiles(join(root, 'tiles'))).toEqual([
+      tilePath('dark', TILE),
+      'index.json',
+      tilePath('light', TILE),
+    ]);
     expect(await readdir(join(root, 'tiles/light/15'))).toHaveLength(1);
   });
 
   it('refuses a bad extract by its cause and keeps the previous tiles', async () => {
     await build(TOWN);
     const before = await readTile('dark');
-    const paris = writeExtract([{ type: 'node', id: 1, lat: 48.85, lon: 2.35, tags: { place: 'city', name: 'Paris' } }]);
-    await expect(build(Buffer.from('<html>Too many requests</html>'))).rejects.toThrow('is not an OpenStreetMap');
+    const paris = writeExtract([
+      { type: 'node', id: 1, lat: 48.85, lon: 2.35, tags: { place: 'city', name: 'Paris' } },
+    ]);
+    await expect(build(Buffer.from('<html>Too many requests</html>'))).rejects.toThrow(
+      'is not an OpenStreetMap',
+    );
     await expect(build(Buffer.alloc(0))).rejects.toThrow('is not an OpenStreetMap');
     await expect(build(TOWN.subarray(0, -20))).rejects.toThrow('damaged or cut short');
     await expect(build(paris)).rejects.toThrow('nothing to draw in Cappadocia');

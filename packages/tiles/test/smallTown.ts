@@ -26,7 +26,11 @@ function square(x: number, y: number, side: number) {
 }
 
 way([node(-50, 40), node(560, 40)], { highway: 'primary' });
-way([node(0, 100), node(512, 100)], { highway: 'residential', name: 'Lower Street', 'name:tr': 'Aşağı Sokak' });
+way([node(0, 100), node(512, 100)], {
+  highway: 'residential',
+  name: 'Lower Street',
+  'name:tr': 'Aşağı Sokak',
+});
 way([node(0, 150), node(512, 150)], { waterway: 'river' });
 way([node(0, 180), node(200, 180), node(200, -90_000), node(300, 180), node(512, 180)], { highway: 'path' });
 way([node(0, 200), node(512, 200)], { highway: 'proposed' });
@@ -40,4 +44,6 @@ const members = [
   { type: 'way', role: 'inner', ref: way(square(350, 330, 60)) },
   { type: 'way', role: 'outer', ref: way(shore.slice(2).reverse()) },
 ];
-export const relations: OsmElement[] = [{ type: 'relation', id: 1, members, tags: { type: 'multipolygon', natural: 'water' } }];
+export const relations: OsmElement[] = [
+  { type: 'relation', id: 1, members, tags: { type: 'multipolygon', natural: 'water' } },
+];

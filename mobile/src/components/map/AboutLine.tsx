@@ -19,7 +19,13 @@ interface Props {
 export function LineAccuracy({ line }: { line: TrailLine }): ReactNode {
   const { t } = useTranslation();
   const isWalked = line.accuracy === 'walked';
-  return <Tag tone={isWalked ? 'success' : 'warning'} icon={isWalked ? 'check' : 'alert-outline'} label={t(`map.line.${line.accuracy}`)} />;
+  return (
+    <Tag
+      tone={isWalked ? 'success' : 'warning'}
+      icon={isWalked ? 'check' : 'alert-outline'}
+      label={t(`map.line.${line.accuracy}`)}
+    />
+  );
 }
 
 /** Says so when the line is not the walk whose distance and time the guide states. */
@@ -27,7 +33,10 @@ export function LineCoverage({ trail }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const fit = lineFit(trail);
-  const lengths = { line: format.number(lineLengthKm(trail.line.segments), 1), trail: format.number(trail.distanceKm, 1) };
+  const lengths = {
+    line: format.number(lineLengthKm(trail.line.segments), 1),
+    trail: format.number(trail.distanceKm, 1),
+  };
   return (
     fit !== 'whole' && (
       <Text variant="small" color="secondary">
@@ -43,7 +52,15 @@ export function GpxButton({ trail: { id, names, line } }: Props): ReactNode {
   const toast = useToast();
   const share = async (): Promise<void> => {
     const text = writeGpx({ name: names, caveat: t(`map.line.${line.accuracy}`), line });
-    await (await loadAdapter('documents')).share({ name: `${id}.gpx`, mimeType: 'application/gpx+xml', text });
+    await (
+      await loadAdapter('documents')
+    ).share({ name: `${id}.gpx`, mimeType: 'application/gpx+xml', text });
   };
-  return <Button icon="export-variant" label={t('map.line.export')} onPress={() => void share().catch(() => toast({ message: t('common.couldNotOpen') }))} />;
+  return (
+    <Button
+      icon="export-variant"
+      label={t('map.line.export')}
+      onPress={() => void share().catch(() => toast({ message: t('common.couldNotOpen') }))}
+    />
+  );
 }

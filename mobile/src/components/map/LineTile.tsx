@@ -30,7 +30,13 @@ export const LineTile = memo(function LineTile({ lines, scale, z, x, y }: Props)
           return (
             <Fragment key={id}>
               {casing && <Path d={path} stroke={casing} strokeWidth={(width + 3) / scale} />}
-              <Path testID={`map-line-${id}`} d={path} stroke={colour} strokeWidth={width / scale} strokeDasharray={dashes} />
+              <Path
+                testID={`map-line-${id}`}
+                d={path}
+                stroke={colour}
+                strokeWidth={width / scale}
+                strokeDasharray={dashes}
+              />
             </Fragment>
           );
         })}

@@ -14,7 +14,14 @@ export function MapButtons({ showsGoogle, swap, onZoom, children }: Props): Reac
   const { t } = useTranslation();
   return (
     <View style={styles.buttons}>
-      {swap && <IconButton kind="floating" icon="layers-outline" label={t(showsGoogle ? 'map.useOwn' : 'map.useGoogle')} onPress={swap} />}
+      {swap && (
+        <IconButton
+          kind="floating"
+          icon="layers-outline"
+          label={t(showsGoogle ? 'map.useOwn' : 'map.useGoogle')}
+          onPress={swap}
+        />
+      )}
       <IconButton kind="floating" icon="plus" label={t('map.zoomIn')} onPress={() => onZoom(1)} />
       <IconButton kind="floating" icon="minus" label={t('map.zoomOut')} onPress={() => onZoom(-1)} />
       {children}

@@ -9,10 +9,17 @@ export function MapCredit(): ReactNode {
   const { t } = useTranslation();
   const backgroundColor = MAP_COLOURS[useTheme().scheme].ground;
   return (
-    <Text variant="small" color="secondary" allowFontScaling={false} style={[styles.credit, { backgroundColor }]}>
+    <Text
+      variant="small"
+      color="secondary"
+      allowFontScaling={false}
+      style={[styles.credit, { backgroundColor }]}
+    >
       {t('map.credit')}
     </Text>
   );
 }
 
-const styles = StyleSheet.create({ credit: { fontSize: 12, paddingHorizontal: 4, borderRadius: 4, alignSelf: 'flex-start' } });
+const styles = StyleSheet.create({
+  credit: { fontSize: 12, paddingHorizontal: 4, borderRadius: 4, alignSelf: 'flex-start' },
+});

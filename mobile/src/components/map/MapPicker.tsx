@@ -17,7 +17,11 @@ interface Props {
 export function MapPicker({ initial, onChange }: Props): ReactNode {
   return (
     <View style={styles.fill}>
-      <LiveMap {...BARE} start={{ points: [isInGuideArea(initial) ? initial : GOREME], zoom: 16 }} onMove={onChange} />
+      <LiveMap
+        {...BARE}
+        start={{ points: [isInGuideArea(initial) ? initial : GOREME], zoom: 16 }}
+        onMove={onChange}
+      />
       <View style={[placing.stage, styles.crosshair]}>
         <Icon name="crosshairs-gps" size={36} color="accent" />
       </View>

@@ -46,5 +46,12 @@ export function MapPreview({ label, height = 190, onPress, ...subject }: Props):
 const useStyles = themedStyles((colors) => ({
   frame: { overflow: 'hidden', borderRadius: RADIUS.inset, borderWidth: 1, borderColor: colors.hairline },
   picture: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end', pointerEvents: 'none' },
-  expand: { position: 'absolute', top: 8, end: 8, padding: 7, borderRadius: RADIUS.pill, backgroundColor: colors.raised },
+  expand: {
+    position: 'absolute',
+    top: 8,
+    end: 8,
+    padding: 7,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.raised,
+  },
 }));

@@ -6,7 +6,13 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import type { MapPin } from './scene';
 
-const INKS = { place: 'onAccent', trail: 'accent', chosen: 'card', cluster: 'text', trailEnd: 'card' } as const;
+const INKS = {
+  place: 'onAccent',
+  trail: 'accent',
+  chosen: 'card',
+  cluster: 'text',
+  trailEnd: 'card',
+} as const;
 
 export function PinFace({ look, icon, figure }: Pick<MapPin, 'look' | 'icon' | 'figure'>): ReactNode {
   const styles = useStyles();
@@ -40,7 +46,13 @@ const useStyles = themedStyles((colors) => ({
   },
   place: { backgroundColor: colors.accentFill },
   trail: { backgroundColor: colors.raised, borderColor: colors.accentEdge, borderRadius: RADIUS.tag },
-  chosen: { minWidth: 38, height: 38, backgroundColor: colors.text, borderColor: colors.accentFill, borderWidth: 3 },
+  chosen: {
+    minWidth: 38,
+    height: 38,
+    backgroundColor: colors.text,
+    borderColor: colors.accentFill,
+    borderWidth: 3,
+  },
   cluster: { backgroundColor: colors.raised, borderColor: colors.accentFill, borderWidth: 3 },
   trailEnd: { minWidth: 24, height: 24, backgroundColor: colors.text },
 }));

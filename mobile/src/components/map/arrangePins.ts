@@ -9,9 +9,13 @@ const LISTED_STOPS = 3;
 function mergedLook(cluster: Cluster<MapPin>): Pick<MapPin, 'look' | 'figure' | 'caption'> {
   const figures = cluster.flatMap(({ figure }) => figure ?? []);
   if (figures.length < cluster.length) {
- const [{ caption }, ...others] = cluster;
- return { look: 'cluster', figure: String(cluster.length), caption: caption && `${caption} +${others.length}` };
-}
+    const [{ caption }, ...others] = cluster;
+    return {
+      look: 'cluster',
+      figure: String(cluster.length),
+      caption: caption && `${caption} +${others.length}`,
+    };
+  }
   return {
     look: 'place',
     figure: figures.slice(0, LISTED_STOPS).join(', ') + (figures.length > LISTED_STOPS ? '…' : ''),

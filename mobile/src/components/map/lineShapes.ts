@@ -19,7 +19,11 @@ function shapeOf(segment: Segment): Shape {
   if (known) return known;
   const corners = pointsOf([segment]).map(toWorld);
   const [xs, ys] = [corners.map(({ x }) => x), corners.map(({ y }) => y)];
-  const shape = { corners, low: { x: Math.min(...xs), y: Math.min(...ys) }, high: { x: Math.max(...xs), y: Math.max(...ys) } };
+  const shape = {
+    corners,
+    low: { x: Math.min(...xs), y: Math.min(...ys) },
+    high: { x: Math.max(...xs), y: Math.max(...ys) },
+  };
   shapes.set(segment, shape);
   return shape;
 }
@@ -40,6 +44,9 @@ export function pathInTile(line: MapLine, tile: Tile): string {
   const inTile = (corner: Offset, axis: keyof Offset): string =>
     ((corner[axis] * 2 ** tile.z - tile[axis]) * TILE_POINTS).toFixed(1);
   return shapesNear(line, tile)
-    .map(({ corners }) => `M${corners.map((corner) => `${inTile(corner, 'x')} ${inTile(corner, 'y')}`).join('L')}`)
+    .map(
+      ({ corners }) =>
+        `M${corners.map((corner) => `${inTile(corner, 'x')} ${inTile(corner, 'y')}`).join('L')}`,
+    )
     .join('');
 }

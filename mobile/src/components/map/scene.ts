@@ -66,13 +66,17 @@ export function tileLevel(zoom: number): number {
 }
 
 export function legsBetween(stops: readonly Point[]): MapLine[] {
-  return stops.length > 1 ? [{ id: 'legs', look: 'legs', segments: [stops.map(({ lat, lon }) => [lat, lon])] }] : [];
+  return stops.length > 1
+    ? [{ id: 'legs', look: 'legs', segments: [stops.map(({ lat, lon }) => [lat, lon])] }]
+    : [];
 }
 
 /** Marks the two ends of a line, which need not be the trail's own. */
 export function lineEndPins(segments: readonly Segment[]): MapPin[] {
   return [segments[0]?.[0], segments.at(-1)?.at(-1)].flatMap((end, index) => {
     const figure = index === 0 ? 'A' : 'B';
-    return end ? { id: figure, label: figure, figure, look: 'trailEnd', alone: true, lat: end[0], lon: end[1] } : [];
+    return end
+      ? { id: figure, label: figure, figure, look: 'trailEnd', alone: true, lat: end[0], lon: end[1] }
+      : [];
   });
 }

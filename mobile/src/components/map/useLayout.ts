@@ -6,4 +6,3 @@ export function useLayout(): [LayoutRectangle | undefined, (event: LayoutChangeE
   const [layout, setLayout] = useState<LayoutRectangle>();
   return [layout, ({ nativeEvent }) => nativeEvent.layout.width > 0 && setLayout(nativeEvent.layout)];
 }
-

@@ -1,6 +1,13 @@
 import { useEffect, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import MapView, { Circle, Marker, Polyline, PROVIDER_GOOGLE, type LatLng, type MapMarkerProps } from 'react-native-maps';
+import MapView, {
+  Circle,
+  Marker,
+  Polyline,
+  PROVIDER_GOOGLE,
+  type LatLng,
+  type MapMarkerProps,
+} from 'react-native-maps';
 import type { Point } from '@periyol/shared/rules/geo';
 import { pointsOf } from '@periyol/shared/rules/trailLine';
 import { PinFace } from '../../components/map/PinFace';
@@ -33,7 +40,19 @@ function DrawnMarker(props: MapMarkerProps): ReactNode {
   return <Marker anchor={CENTRED} tracksViewChanges={isDrawing} {...props} />;
 }
 
-export function GoogleView({ ref, camera, size, pins, lines, dot, coveredBelow, onReady, onCameraChange, onDrag, onPressGround }: GoogleViewProps): ReactNode {
+export function GoogleView({
+  ref,
+  camera,
+  size,
+  pins,
+  lines,
+  dot,
+  coveredBelow,
+  onReady,
+  onCameraChange,
+  onDrag,
+  onPressGround,
+}: GoogleViewProps): ReactNode {
   const { colors, scheme } = useTheme();
   const inks = useLineInks();
   const map = useRef<MapView>(null);
@@ -80,7 +99,9 @@ export function GoogleView({ ref, camera, size, pins, lines, dot, coveredBelow, 
       onMapReady={onReady}
       onRegionChangeStart={(_region, { isGesture }) => isGesture && onDrag?.()}
       onRegionChangeComplete={() => void reportCamera()}
-      onPress={({ nativeEvent }) => nativeEvent.action !== 'marker-press' && onPressGround?.(toPoint(nativeEvent.coordinate))}
+      onPress={({ nativeEvent }) =>
+        nativeEvent.action !== 'marker-press' && onPressGround?.(toPoint(nativeEvent.coordinate))
+      }
     >
       {lines.flatMap(({ id, look, segments }) =>
         segments.map((segment, index) => (
@@ -104,7 +125,14 @@ export function GoogleView({ ref, camera, size, pins, lines, dot, coveredBelow, 
           <PinFace look={pin.look} icon={pin.icon} figure={pin.figure} />
         </DrawnMarker>
       ))}
-      {dot && <Circle center={toLatLng(dot.fix)} radius={dot.fix.accuracyM ?? 0} strokeWidth={0} fillColor={`${dotColour}${HALO_ALPHA}`} />}
+      {dot && (
+        <Circle
+          center={toLatLng(dot.fix)}
+          radius={dot.fix.accuracyM ?? 0}
+          strokeWidth={0}
+          fillColor={`${dotColour}${HALO_ALPHA}`}
+        />
+      )}
       {dot && (
         <DrawnMarker key={dotColour} coordinate={toLatLng(dot.fix)} zIndex={2} tappable={false}>
           <PositionDot isStale={dot.isStale} />

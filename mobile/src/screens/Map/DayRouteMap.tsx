@@ -33,7 +33,16 @@ export function DayRouteMap({ stops }: Pick<Extract<MapFocus, { kind: 'stops' }>
       stops.map(({ name, lat, lon, number }, index): MapPin => {
         const figure = String(number ?? index + 1);
         const look = index === picked ? 'chosen' : 'place';
-        return { id: String(index), label: `${figure}. ${name}`, caption: name, figure, look, lat, lon, onPress: () => pick(index) };
+        return {
+          id: String(index),
+          label: `${figure}. ${name}`,
+          caption: name,
+          figure,
+          look,
+          lat,
+          lon,
+          onPress: () => pick(index),
+        };
       }),
     [stops, picked],
   );

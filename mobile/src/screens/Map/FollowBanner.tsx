@@ -25,7 +25,11 @@ export function FollowBanner({ progress, position }: Props): ReactNode {
         <Notice
           tone={isOff ? 'danger' : 'travel'}
           icon={isOff ? 'alert' : 'map-marker-path'}
-          title={progress.unsure ? t('map.follow.weak') : t('map.follow.away', { distance: format.distance(progress.awayMetres / 1000) })}
+          title={
+            progress.unsure
+              ? t('map.follow.weak')
+              : t('map.follow.away', { distance: format.distance(progress.awayMetres / 1000) })
+          }
           detail={t(isOff ? 'map.follow.retrace' : 'map.follow.join')}
         />
       ) : (

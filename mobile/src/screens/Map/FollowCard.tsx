@@ -29,7 +29,13 @@ function Standing({ progress, km }: { progress: TrailProgress; km: number }): Re
   if (progress.standing === 'off') return <Tag tone="danger" icon="alert" label={t('map.follow.off')} />;
   if (progress.unsure) return <Tag icon="crosshairs-question" label={t('map.follow.weak')} />;
   const hasArrived = km < ARRIVED_KM;
-  return <Tag tone="success" icon={hasArrived ? 'flag-checkered' : 'check'} label={t(hasArrived ? 'map.follow.arrived' : 'map.follow.on')} />;
+  return (
+    <Tag
+      tone="success"
+      icon={hasArrived ? 'flag-checkered' : 'check'}
+      label={t(hasArrived ? 'map.follow.arrived' : 'map.follow.on')}
+    />
+  );
 }
 
 export function FollowCard({ trail, progress, now, onReverse, onStop }: Props): ReactNode {
@@ -50,19 +56,35 @@ export function FollowCard({ trail, progress, now, onReverse, onStop }: Props): 
       <Cluster>
         <Fact
           icon="map-marker-distance"
-          label={walking ? t('map.follow.toGo', { end: walking.towards === 'end' ? 'B' : 'A' }) : t('map.follow.length')}
+          label={
+            walking
+              ? t('map.follow.toGo', { end: walking.towards === 'end' ? 'B' : 'A' })
+              : t('map.follow.length')
+          }
           value={format.distance(km)}
         />
-        {minutes !== null && <Fact icon="walk" label={t('map.follow.time')} value={format.duration(minutes)} />}
-        <Fact icon="weather-sunset" label={t('map.follow.daylight')} value={daylight > 0 ? format.duration(daylight) : t('map.follow.dark')} />
+        {minutes !== null && (
+          <Fact icon="walk" label={t('map.follow.time')} value={format.duration(minutes)} />
+        )}
+        <Fact
+          icon="weather-sunset"
+          label={t('map.follow.daylight')}
+          value={daylight > 0 ? format.duration(daylight) : t('map.follow.dark')}
+        />
       </Cluster>
       <Cluster>
-        {daylight > 0 && daylight < (minutes ?? 0) && <Tag tone="danger" icon="weather-night" label={t('map.follow.late')} />}
+        {daylight > 0 && daylight < (minutes ?? 0) && (
+          <Tag tone="danger" icon="weather-night" label={t('map.follow.late')} />
+        )}
         <LineAccuracy line={line} />
       </Cluster>
       <View>
         <LineCoverage trail={trail} />
-        {line.accuracy !== 'approximate' && <Text variant="small" color="secondary">{t('map.follow.onlyOpen')}</Text>}
+        {line.accuracy !== 'approximate' && (
+          <Text variant="small" color="secondary">
+            {t('map.follow.onlyOpen')}
+          </Text>
+        )}
       </View>
       <Cluster>
         {walking && <Button icon="swap-vertical" label={t('map.follow.reverse')} onPress={onReverse} />}

@@ -34,13 +34,24 @@ export function GuideMap({ focus }: { focus?: Exclude<MapFocus, { kind: 'stops' 
   const [followed, setFollowed] = useState(opened?.kind === 'trail' ? opened : null);
   const [picked, pick] = useState<Selection | MapPin[] | null>(followed ? null : opened);
   const selected = Array.isArray(picked) ? null : picked;
-  const [site, trail, followedTrail] = [findSite(guide, selected), findTrail(guide, selected), findTrail(guide, followed)];
+  const [site, trail, followedTrail] = [
+    findSite(guide, selected),
+    findTrail(guide, selected),
+    findTrail(guide, followed),
+  ];
 
   const home = framingOf(guide, followed ?? opened);
   const { position, dot, button, wasMoved, onDrag } = useLocator(map, home);
   const { progress, reverse } = useTrailProgress(followedTrail, dot);
   const scene = useMemo(
-    () => guideScene(guide, { layers, selected, followed, trailLabel: (name) => t('map.trailPin', { name }), onSelect: pick }),
+    () =>
+      guideScene(guide, {
+        layers,
+        selected,
+        followed,
+        trailLabel: (name) => t('map.trailPin', { name }),
+        onSelect: pick,
+      }),
     [guide, layers, selected, followed, t],
   );
 
@@ -64,7 +75,15 @@ export function GuideMap({ focus }: { focus?: Exclude<MapFocus, { kind: 'stops' 
     if (site) return <SiteCard site={site} dot={dot} onClose={close} />;
     if (trail) return <TrailCard trail={trail} onFollow={follow} onClose={close} />;
     if (!followedTrail) return !wasMoved && <MapHint position={position} />;
-    return <FollowCard trail={followedTrail} progress={progress} now={position.now} onReverse={reverse} onStop={() => setFollowed(null)} />;
+    return (
+      <FollowCard
+        trail={followedTrail}
+        progress={progress}
+        now={position.now}
+        onReverse={reverse}
+        onStop={() => setFollowed(null)}
+      />
+    );
   }
   const header =
     followedTrail && progress?.standing !== 'on' ? (

@@ -32,7 +32,14 @@ export function LayerChips(): ReactNode {
     <View style={styles.chips}>
       <ChipGroup scroll role="group" label={t('map.layers.title')}>
         {MAP_LAYERS.map((layer) => (
-          <Chip key={layer} role="checkbox" icon={ICONS[layer]} label={t(`map.layers.${layer}`)} chosen={layers.includes(layer)} onPress={() => toggle(layer)} />
+          <Chip
+            key={layer}
+            role="checkbox"
+            icon={ICONS[layer]}
+            label={t(`map.layers.${layer}`)}
+            chosen={layers.includes(layer)}
+            onPress={() => toggle(layer)}
+          />
         ))}
       </ChipGroup>
     </View>

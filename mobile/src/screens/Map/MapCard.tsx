@@ -39,7 +39,13 @@ export function MapCard({ title, caption, picture, aside, closeLabel, onClose, c
               </Text>
             ) : null}
           </View>
-          <IconButton icon="close" color="secondary" label={closeLabel ?? t('common.close')} onPress={onClose} style={styles.close} />
+          <IconButton
+            icon="close"
+            color="secondary"
+            label={closeLabel ?? t('common.close')}
+            onPress={onClose}
+            style={styles.close}
+          />
         </View>
         {children}
       </ScrollView>

@@ -20,7 +20,11 @@ export function FullMapScreen({ route: { params: focus } }: ScreenProps<'FullMap
   const key = JSON.stringify(focus);
   return (
     <Screen scroll={false} title={focus.kind === 'stops' ? focus.title : t('common.tabs.Map')}>
-      {focus.kind === 'stops' ? <DayRouteMap key={key} stops={focus.stops} /> : <GuideMap key={key} focus={focus} />}
+      {focus.kind === 'stops' ? (
+        <DayRouteMap key={key} stops={focus.stops} />
+      ) : (
+        <GuideMap key={key} focus={focus} />
+      )}
     </Screen>
   );
 }

@@ -24,14 +24,29 @@ export function PositionNotice({ position }: { position: Position }): ReactNode 
     case 'searching':
       return <Notice tone="secondary" icon="crosshairs-question" title={t('safety.lost.searching')} />;
     case 'no-fix':
-      return <Notice icon="crosshairs-question" title={t('safety.lost.noFix')} detail={t('safety.lost.noFixDetail')} />;
+      return (
+        <Notice
+          icon="crosshairs-question"
+          title={t('safety.lost.noFix')}
+          detail={t('safety.lost.noFixDetail')}
+        />
+      );
     case 'stale': {
       const { at } = position.fix;
-      return <Notice icon="history" title={t('safety.lost.lastKnown', { time: istanbulTime(at), age: format.age(at, position.now) })} />;
+      return (
+        <Notice
+          icon="history"
+          title={t('safety.lost.lastKnown', { time: istanbulTime(at), age: format.age(at, position.now) })}
+        />
+      );
     }
     case 'fresh': {
       const distance = format.distance(distanceKm(position.fix, GOREME));
-      return !isInGuideArea(position.fix) && <Notice tone="secondary" icon="earth" title={t('map.position.far', { distance })} />;
+      return (
+        !isInGuideArea(position.fix) && (
+          <Notice tone="secondary" icon="earth" title={t('map.position.far', { distance })} />
+        )
+      );
     }
   }
 }

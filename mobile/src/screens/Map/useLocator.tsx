@@ -45,7 +45,10 @@ export function useLocator(map: RefObject<LiveMapHandle | null>, home: Framing):
   const recentre = (): void => {
     if (status === 'unasked') return setExplaining(true);
     if (status === 'off') {
-      toast({ message: t('safety.lost.off'), action: { label: t('common.openSettings'), onPress: links.openAppSettings } });
+      toast({
+        message: t('safety.lost.off'),
+        action: { label: t('common.openSettings'), onPress: links.openAppSettings },
+      });
       return map.current?.show(home);
     }
     if (fix && !localFix) {
@@ -79,5 +82,11 @@ export function useLocator(map: RefObject<LiveMapHandle | null>, home: Framing):
     </>
   );
   const onDrag = useCallback(() => steer('hand'), []);
-  return { position, dot: localFix && { fix: localFix, isStale: status === 'stale' }, button, wasMoved: steering !== 'nobody', onDrag };
+  return {
+    position,
+    dot: localFix && { fix: localFix, isStale: status === 'stale' },
+    button,
+    wasMoved: steering !== 'nobody',
+    onDrag,
+  };
 }

@@ -18,7 +18,10 @@ interface Walk {
 }
 
 /** Progress along a trail, null without a live position. Leaving the line is felt and spoken. */
-export function useTrailProgress(trail: MappedTrail | undefined, dot: MapDot | null): { progress: TrailProgress | null; reverse: () => void } {
+export function useTrailProgress(
+  trail: MappedTrail | undefined,
+  dot: MapDot | null,
+): { progress: TrailProgress | null; reverse: () => void } {
   const { t } = useTranslation();
   const { clock } = useServices();
   const feel = useHaptics();

@@ -56,8 +56,7 @@ export function followLine(
   const unsure = !clearlyAway && doubtMetres > WEAK_FIX_METRES;
 
   if (!previous || previous.standing === 'approaching') {
-    const atFarEnd =
-      alongMetres > lineLengthKm(segments) * 1000 * 0.9;
+    const atFarEnd = alongMetres > lineLengthKm(segments) * 1000 * 0.9;
     const standing = clearlyAway || unsure ? 'approaching' : 'on';
     return { ...closest, standing, unsure, towards: atFarEnd ? 'start' : 'end', furthestMetres: alongMetres };
   }

@@ -5,8 +5,29 @@ import { PALETTES, type Palette } from './palettes';
 type Shading = Partial<Record<keyof Palette, number>>;
 
 // Sixteen inks in all, so that a map of roads and names alone takes four bits a pixel.
-const LINEWORK: Shading = { ground: 0, town: 3, village: 0, streetName: 0, path: 1, minor: 0, minorEdge: 2, main: 0, mainEdge: 0, trunk: 0, trunkEdge: 0 };
-const LANDSCAPE: Shading = { built: 0, field: 0, rock: 0, green: 0, wood: 0, building: 0, water: 2, waterName: 3 };
+const LINEWORK: Shading = {
+  ground: 0,
+  town: 3,
+  village: 0,
+  streetName: 0,
+  path: 1,
+  minor: 0,
+  minorEdge: 2,
+  main: 0,
+  mainEdge: 0,
+  trunk: 0,
+  trunkEdge: 0,
+};
+const LANDSCAPE: Shading = {
+  built: 0,
+  field: 0,
+  rock: 0,
+  green: 0,
+  wood: 0,
+  building: 0,
+  water: 2,
+  waterName: 3,
+};
 
 function channelsOf(colour: string): number[] {
   return [...Buffer.from(colour.slice(1), 'hex')];
@@ -19,7 +40,9 @@ export function inksOf(theme: TileTheme, roles: Iterable<string>): Buffer {
   const inks = Object.entries({ ...LINEWORK, ...(hasLandscape && LANDSCAPE) }).flatMap(([name, shades]) => {
     const goal = channelsOf(palette[name as keyof Palette]);
     return Array.from({ length: shades + 1 }, (_, step) =>
-      channelsOf(palette.ground).map((from, at) => Math.round(from + (((goal[at] ?? 0) - from) * (step + 1)) / (shades + 1))),
+      channelsOf(palette.ground).map((from, at) =>
+        Math.round(from + (((goal[at] ?? 0) - from) * (step + 1)) / (shades + 1)),
+      ),
     );
   });
   return Buffer.from([...new Map(inks.map((ink) => [ink.join(), ink])).values()].flat());
