@@ -3,7 +3,7 @@ import { Children, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type RefreshControlProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsDrawn } from '../hooks/useIsDrawn';
-import { COLUMN, GUTTER } from '../theme/tokens';
+import { COLUMN, GUTTER, PAGE_COLUMN } from '../theme/tokens';
 import { themedStyles } from '../theme/useTheme';
 import { Header } from './Header';
 import { StorageNotice } from './StorageNotice';
@@ -53,6 +53,6 @@ export function Screen({ title, scroll = true, hero, footer, refreshControl, chi
 const useStyles = themedStyles((colors) => ({
   page: { flex: 1, backgroundColor: colors.page },
   fill: { flex: 1 },
-  column: { ...COLUMN, gap: 12, padding: GUTTER, paddingBottom: 36 },
+  column: PAGE_COLUMN,
   footer: { ...COLUMN, gap: 8, paddingHorizontal: GUTTER, paddingVertical: 10 },
 }));

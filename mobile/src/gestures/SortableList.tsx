@@ -89,6 +89,7 @@ export function SortableList({
         {...list}
         data={ids}
         keyExtractor={(id) => id}
+        initialNumToRender={4}
         activationDistance={10}
         animationConfig={DROP_SPRING}
         keyboardShouldPersistTaps="handled"

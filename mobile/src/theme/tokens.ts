@@ -30,6 +30,7 @@ export const TARGET = 44;
 
 /** Keeps lines readable on a tablet. */
 export const COLUMN = { width: '100%', maxWidth: 720, alignSelf: 'center' } as const;
+export const PAGE_COLUMN = { ...COLUMN, gap: 12, padding: GUTTER, paddingBottom: 36 } as const;
 
 export const SHADOW = {
   pastel: '0 6px 14px rgba(196, 122, 58, 0.10)',

@@ -94,7 +94,7 @@ export function BookScreen(): ReactNode {
             onPick={togglePick}
           />
         )}
-        initialNumToRender={2}
+        initialNumToRender={1}
         maxToRenderPerBatch={3}
         windowSize={9}
         refreshControl={refreshControl}

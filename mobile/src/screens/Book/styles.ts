@@ -1,8 +1,8 @@
-import { COLUMN, GUTTER, RADIUS, SHADOW } from '../../theme/tokens';
+import { GUTTER, PAGE_COLUMN, RADIUS, SHADOW } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 
 export const useStyles = themedStyles(() => ({
-  list: { ...COLUMN, gap: 12, padding: GUTTER, paddingBottom: 32 },
+  list: PAGE_COLUMN,
   stack: { gap: 12 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   grow: { flex: 1 },

@@ -70,7 +70,8 @@ export function ExploreScreen(): ReactNode {
         renderItem={renderRow}
         initialNumToRender={3}
         maxToRenderPerBatch={3}
-        windowSize={5}
+        // Every key press redraws what is mounted, so a search mounts little beyond the screen.
+        windowSize={found ? 1.5 : 5}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={header}
         ListEmptyComponent={

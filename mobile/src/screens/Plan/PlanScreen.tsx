@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -15,35 +16,16 @@ import { useStored } from '../../stores/useStored';
 import { OpenRouteFile } from './OpenRouteFile';
 import { ReadyPlanCard } from './ReadyPlanCard';
 import { SavedRouteCard } from './SavedRouteCard';
+import { styles } from './styles';
 
-export function PlanScreen(): ReactNode {
-  useGestureWarmUp();
+const ReadyMade = memo(function ReadyMade(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const routes = useStored(routesStore);
   const { plans } = useGuide();
-
   return (
-    <Screen title={t('common.tabs.Plan')}>
-      <Heading
-        title={t('planner.myRoutes')}
-        aside={
-          <Button
-            icon="plus"
-            label={t('planner.newRoute')}
-            onPress={() => navigation.navigate('RouteDetails')}
-          />
-        }
-      />
-      {routes.length === 0 && <EmptyState icon="map-marker-path" message={t('planner.noRoutes')} />}
-      {routes.map((route, index) => (
-        <Entrance key={route.id} order={index}>
-          <SavedRouteCard route={route} />
-        </Entrance>
-      ))}
+    <View style={styles.stack}>
       <Heading title={t('planner.readyMade')} />
       {plans.map((plan, index) => (
-        <Entrance key={plan.id} order={routes.length + index}>
+        <Entrance key={plan.id} order={index + 1}>
           <ReadyPlanCard plan={plan} position={index} />
         </Entrance>
       ))}
@@ -51,6 +33,35 @@ export function PlanScreen(): ReactNode {
         <StayRow />
         <OpenRouteFile />
       </Card>
+    </View>
+  );
+});
+
+export function PlanScreen(): ReactNode {
+  useGestureWarmUp();
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const routes = useStored(routesStore);
+  const newRoute = (
+    <Button icon="plus" label={t('planner.newRoute')} onPress={() => navigation.navigate('RouteDetails')} />
+  );
+
+  return (
+    <Screen title={t('common.tabs.Plan')} scroll={false}>
+      <FlatList
+        data={routes}
+        renderItem={({ item, index }) => (
+          <Entrance order={index}>
+            <SavedRouteCard route={item} />
+          </Entrance>
+        )}
+        initialNumToRender={3}
+        windowSize={5}
+        ListHeaderComponent={<Heading title={t('planner.myRoutes')} aside={newRoute} />}
+        ListEmptyComponent={<EmptyState icon="map-marker-path" message={t('planner.noRoutes')} />}
+        ListFooterComponent={<ReadyMade />}
+        contentContainerStyle={styles.list}
+      />
     </Screen>
   );
 }

@@ -4,7 +4,7 @@ import { routeTiming, type RouteTiming } from '@periyol/shared/rules/routeDates'
 import type { Route } from '@periyol/shared/schemas/route';
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DAWN_BALLOONS } from '../../components/Cover';
 import { LargeCard } from '../../components/LargeCard';
@@ -26,7 +26,7 @@ function describe(timing: RouteTiming, t: TFunction): string {
   return t(`planner.status.${timing.phase}`);
 }
 
-export function SavedRouteCard({ route }: { route: Route }): ReactNode {
+export const SavedRouteCard = memo(function SavedRouteCard({ route }: { route: Route }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const wording = useWording();
@@ -50,4 +50,4 @@ export function SavedRouteCard({ route }: { route: Route }): ReactNode {
       onPress={() => navigation.navigate('RouteEditor', { id: route.id })}
     />
   );
-}
+});
