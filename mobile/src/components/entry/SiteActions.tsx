@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Point } from '@periyol/shared/rules/geo';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSheet } from '../../hooks/useSheet';
 import { Boundary } from '../../loading/Boundary';
 import { AddToRouteSheet } from '../../planner/AddToRouteSheet';
@@ -23,6 +24,7 @@ export function AddToRouteButton({ site, primary = true }: { site: Site; primary
         icon="plus"
         label={t('guide.addToRoute')}
         onPress={() => sheet.show()}
+        style={actionStyles.action}
       />
       {sheet.wasShown && (
         <Boundary>
@@ -38,7 +40,12 @@ export function DirectionsButton(destination: { name: string; to: Point; roughPi
   const sheet = useSheet();
   return (
     <>
-      <Button icon="directions" label={t('guide.directions.title')} onPress={() => sheet.show()} />
+      <Button
+        icon="directions"
+        label={t('guide.directions.title')}
+        onPress={() => sheet.show()}
+        style={actionStyles.action}
+      />
       <DirectionsSheet {...destination} {...sheet.control} />
     </>
   );
@@ -53,6 +60,10 @@ export function ShowOnMapButton({ site }: { site: Site }): ReactNode {
       label={t('common.tabs.Map')}
       aria-label={t('guide.showOnMap')}
       onPress={() => navigation.navigate('FullMap', site)}
+      style={actionStyles.action}
     />
   );
 }
+
+/** The actions share out their line, so that one that wraps is not left stranded. */
+export const actionStyles = StyleSheet.create({ action: { flexGrow: 1 } });

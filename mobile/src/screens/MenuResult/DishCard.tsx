@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { Cluster } from '../../components/Cluster';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
+import { useIsCramped } from '../../hooks/useIsCramped';
 import { useFormat } from '../../i18n/useFormat';
 import { DishPrices } from './DishPrices';
 import { styles } from './styles';
@@ -24,6 +25,7 @@ interface Props {
 export function DishCard({ dish, lookUp, isCutOff, onEditPrice }: Props): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
+  const isCramped = useIsCramped();
   const { name, detail, explanation, doubt } = dish;
   const { entries, complete, usuallyContains } = lookUp(name);
   const foodstuffs = [...new Set([...usuallyContains, ...lookUp(detail ?? '').usuallyContains])];
@@ -34,6 +36,11 @@ export function DishCard({ dish, lookUp, isCutOff, onEditPrice }: Props): ReactN
       complete && entries.length === 1 ? entry.explanation : `${entry.turkish}: ${entry.explanation}`,
     );
   const lines = explanation ? [explanation] : terms;
+  const description = lines.map((line) => (
+    <Text key={line} color="secondary">
+      {line}
+    </Text>
+  ));
   const isAwaited = !complete && explanation === null;
 
   const tags = [
@@ -70,14 +77,11 @@ export function DishCard({ dish, lookUp, isCutOff, onEditPrice }: Props): ReactN
               {detail}
             </Text>
           )}
-          {lines.map((line) => (
-            <Text key={line} color="secondary">
-              {line}
-            </Text>
-          ))}
+          {!isCramped && description}
         </View>
         <DishPrices dish={dish} onEdit={onEditPrice} />
       </View>
+      {isCramped && description}
       {tags.length > 0 && <Cluster>{tags}</Cluster>}
     </Card>
   );

@@ -14,8 +14,10 @@ import { LanguagePairPicker } from '../../components/translation/LanguagePairPic
 import { OfflineHelp } from '../../components/translation/OfflineHelp';
 import { TranslatedText } from '../../components/translation/TranslatedText';
 import { useDraft } from '../../hooks/useDraft';
+import { Boundary } from '../../loading/Boundary';
 import { useLanguagePair } from '../../translation/useLanguagePair';
 import { useTranslateText } from '../../translation/useTranslateText';
+import { FirstPhrases } from './FirstPhrases';
 
 export function TextTranslatorScreen(): ReactNode {
   const { t } = useTranslation();
@@ -62,6 +64,11 @@ export function TextTranslatorScreen(): ReactNode {
       />
       <OnlineNotice problem={problem} onRetry={canSend ? translate : undefined} />
       {isOffline && <OfflineHelp />}
+      {text === '' && (
+        <Boundary>
+          <FirstPhrases />
+        </Boundary>
+      )}
       {result && (
         <Card aria-live="polite">
           <Text variant="caption" color="accent" language={result.targetLang}>

@@ -6,7 +6,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Cluster } from '../../components/Cluster';
 import { EntryGone, EntryPage } from '../../components/entry/EntryPage';
-import { AddToRouteButton, DirectionsButton } from '../../components/entry/SiteActions';
+import { actionStyles, AddToRouteButton, DirectionsButton } from '../../components/entry/SiteActions';
 import { Fact } from '../../components/Fact';
 import { GpxButton, LineAccuracy, LineCoverage } from '../../components/map/AboutLine';
 import { MapPreview } from '../../components/map/MapPreview';
@@ -39,6 +39,7 @@ export function TrailScreen({ route, navigation }: ScreenProps<'Trail'>): ReactN
             icon="navigation-variant"
             label={t('guide.trail.startOnMap')}
             onPress={openMap}
+            style={actionStyles.action}
           />
         )}
         <AddToRouteButton site={site} primary={!line} />
