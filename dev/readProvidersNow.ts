@@ -4,7 +4,7 @@ import { flagPostings } from '@periyol/backend/models/balloons';
 import { readFlags } from '@periyol/backend/services/balloons/readFlags';
 import { refreshForecasts, refreshRates } from '@periyol/backend/services/forecasts/refresh';
 import { deliverNews } from '@periyol/backend/services/push/deliver';
-import { SECTORS } from '@periyol/shared/rules/sectors';
+import { SECTORS } from '@periyol/shared/rules/balloons/sectors';
 import type { StandIns } from './standIns';
 import { boardsUpTo } from './standIns/flagDays';
 

@@ -1,5 +1,5 @@
 import { readGuide } from '@periyol/content/readGuide';
-import { pointsOf } from '@periyol/shared/rules/trailLine';
+import { pointsOf } from '@periyol/shared/rules/map/trailLine';
 import { expect, test, type AppDriver } from './support';
 import { LOCATED, mapOn, openFromExplore } from './support/map';
 

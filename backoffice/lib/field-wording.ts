@@ -1,4 +1,4 @@
-import { inWords } from '@periyol/shared/rules/entryTitle';
+import { inWords } from '@periyol/shared/rules/editing/entryTitle';
 import { isLanguage } from '@periyol/shared/rules/languages';
 import type { FieldPath } from '@periyol/shared/schemas/editing';
 import { languageInEnglish } from './wording';

@@ -1,4 +1,4 @@
-import type { TileIndex } from '@periyol/shared/rules/tileIndex';
+import type { TileIndex } from '@periyol/shared/rules/map/tileIndex';
 import {
   draftSchema,
   editionSummarySchema,

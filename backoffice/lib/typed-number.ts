@@ -1,5 +1,5 @@
 import { toAsciiDigits } from '@periyol/shared/rules/digits';
-import { readLiraAmount } from '@periyol/shared/rules/liraAmount';
+import { readLiraAmount } from '@periyol/shared/rules/menu/liraAmount';
 
 /** Takes a comma or a point before decimals. Only money may group thousands: 38.643 is a latitude. */
 export function readTypedNumber(text: string, isMoney: boolean): number | null {

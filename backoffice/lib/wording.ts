@@ -1,6 +1,6 @@
 import { LANGUAGE_NAMES, type Language } from '@periyol/shared/rules/languages';
 import { REGION_ZONE } from '@periyol/shared/rules/plainDate';
-import { lineLengthKm } from '@periyol/shared/rules/trailLine';
+import { lineLengthKm } from '@periyol/shared/rules/map/trailLine';
 import type { Segment } from '@periyol/shared/schemas/trail';
 
 const moments = new Intl.DateTimeFormat('en-GB', {

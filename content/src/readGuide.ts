@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { readdir } from 'node:fs/promises';
 import { join, sep } from 'node:path';
-import { mapTexts } from '@periyol/shared/rules/localize';
+import { mapTexts } from '@periyol/shared/rules/guide/localize';
 import type { Text } from '@periyol/shared/schemas/basics';
 import {
   COLLECTION_NAMES,

@@ -1,7 +1,7 @@
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Language } from '@periyol/shared/rules/languages';
-import { mapTexts } from '@periyol/shared/rules/localize';
+import { mapTexts } from '@periyol/shared/rules/guide/localize';
 import { COLLECTION_NAMES, guideSchema, type Guide } from '@periyol/shared/schemas/guide';
 import { guideFile, IN_ENGLISH, TRANSLATED_LANGUAGES, translationFile } from './files';
 

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
-import { mapTexts } from '@periyol/shared/rules/localize';
+import { mapTexts } from '@periyol/shared/rules/guide/localize';
 import { COLLECTION_NAMES, guideSchema } from '@periyol/shared/schemas/guide';
 import fc from 'fast-check';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';

@@ -1,5 +1,5 @@
 import { distanceKm } from '@periyol/shared/rules/geo';
-import { localizeGuide } from '@periyol/shared/rules/localize';
+import { localizeGuide } from '@periyol/shared/rules/guide/localize';
 import { describe, expect, it } from 'vitest';
 import { readGuide } from '../src/readGuide';
 

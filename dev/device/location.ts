@@ -1,5 +1,5 @@
 import type { LocationAdapter } from '@periyol/mobile/src/device/location/types';
-import type { Fix } from '@periyol/shared/rules/positionFix';
+import type { Fix } from '@periyol/shared/rules/map/positionFix';
 import { askPermission, controls, previewClock } from '../controls';
 
 const ACCESS = { unasked: 'unasked', granted: 'on', denied: 'off' } as const;

@@ -1,5 +1,5 @@
 import type { TextRecognitionAdapter } from '@periyol/mobile/src/device/textRecognition/types';
-import { cornersOfBox } from '@periyol/shared/rules/pageLayout';
+import { cornersOfBox } from '@periyol/shared/rules/menu/pageLayout';
 import { createWorker, OEM, type Worker } from 'tesseract.js';
 
 const LONGEST_SIDE = 2400;

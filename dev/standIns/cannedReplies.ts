@@ -1,6 +1,6 @@
 import { foldForSearch } from '@periyol/shared/rules/foldForSearch';
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@periyol/shared/rules/languages';
-import { createGlossaryMatcher } from '@periyol/shared/rules/matchGlossary';
+import { createGlossaryMatcher } from '@periyol/shared/rules/menu/matchGlossary';
 import type { Text } from '@periyol/shared/schemas/basics';
 import type { Guide } from '@periyol/shared/schemas/guide';
 

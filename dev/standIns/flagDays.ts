@@ -1,7 +1,7 @@
-import type { Posting } from '@periyol/shared/rules/balloonFlag';
+import type { Posting } from '@periyol/shared/rules/balloons/balloonFlag';
 import { istanbulDate, istanbulInstant } from '@periyol/shared/rules/istanbulTime';
 import { addDays, DAY_MS, MINUTE_MS, type PlainDate } from '@periyol/shared/rules/plainDate';
-import type { FlagColour, Sector } from '@periyol/shared/rules/sectors';
+import type { FlagColour, Sector } from '@periyol/shared/rules/balloons/sectors';
 import { sunTimes } from '@periyol/shared/rules/sun';
 
 export const FLAG_DAYS = {

@@ -1,5 +1,5 @@
-import type { Posting } from '@periyol/shared/rules/balloonFlag';
-import { SECTORS, type Sector } from '@periyol/shared/rules/sectors';
+import type { Posting } from '@periyol/shared/rules/balloons/balloonFlag';
+import { SECTORS, type Sector } from '@periyol/shared/rules/balloons/sectors';
 
 /** One posting for all sectors, or one for each. */
 export type FlagBoard = Posting | Record<Sector, Posting>;

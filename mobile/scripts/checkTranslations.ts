@@ -1,7 +1,7 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Language } from '@periyol/shared/rules/languages';
-import { mapTexts } from '@periyol/shared/rules/localize';
+import { mapTexts } from '@periyol/shared/rules/guide/localize';
 import type { Guide } from '@periyol/shared/schemas/guide';
 import { checkCatalogue, type Catalogue } from './checkCatalogue';
 import { isLeftInEnglish } from './isLeftInEnglish';

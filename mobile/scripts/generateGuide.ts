@@ -1,9 +1,9 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { listGuide } from '@periyol/shared/rules/guideListing';
-import { collectSearchNames } from '@periyol/shared/rules/guideSearch';
+import { listGuide } from '@periyol/shared/rules/guide/guideListing';
+import { collectSearchNames } from '@periyol/shared/rules/guide/guideSearch';
 import type { Language } from '@periyol/shared/rules/languages';
-import { localizeGuide } from '@periyol/shared/rules/localize';
+import { localizeGuide } from '@periyol/shared/rules/guide/localize';
 import type { Guide } from '@periyol/shared/schemas/guide';
 import { CONTENT_FOLDER, loaders, writeGenerated } from './output';
 

@@ -1,4 +1,4 @@
-import { isStaleFix } from '@periyol/shared/rules/positionFix';
+import { isStaleFix } from '@periyol/shared/rules/map/positionFix';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { positionTracker } from '../src/services/positionTracker';
 

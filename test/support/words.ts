@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import type { Language } from '@periyol/shared/rules/languages';
-import type { LocalGuide } from '@periyol/shared/rules/localize';
+import type { LocalGuide } from '@periyol/shared/rules/guide/localize';
 import { repositoryPath } from '../../dev/expo';
 
 const readJson = (file: string): unknown =>

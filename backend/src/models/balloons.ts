@@ -1,5 +1,5 @@
 import { bigint, index, pgTable, text, timestamp } from 'drizzle-orm/pg-core';
-import type { FlagColour, Sector } from '@periyol/shared/rules/sectors';
+import type { FlagColour, Sector } from '@periyol/shared/rules/balloons/sectors';
 
 /** The authority overwrites its page, so this is the only record of what it said. */
 export const flagPostings = pgTable(

@@ -1,5 +1,5 @@
 import type { Language } from '@periyol/shared/rules/languages';
-import type { FlagColour, Sector } from '@periyol/shared/rules/sectors';
+import type { FlagColour, Sector } from '@periyol/shared/rules/balloons/sectors';
 import { bigint, boolean, date, jsonb, pgTable, text, timestamp, uuid } from 'drizzle-orm/pg-core';
 
 export const pushSubscriptions = pgTable('push_subscriptions', {

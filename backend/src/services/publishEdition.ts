@@ -1,4 +1,4 @@
-import { findPart, PACK_FORMAT } from '@periyol/shared/rules/packLayout';
+import { findPart, PACK_FORMAT } from '@periyol/shared/rules/guide/packLayout';
 import type { Guide } from '@periyol/shared/schemas/guide';
 import type { Context } from '../core/context';
 import { withLock, type Database } from '../core/database';

@@ -1,4 +1,4 @@
-import { roadLegKey } from '@periyol/shared/rules/roadLegKey';
+import { roadLegKey } from '@periyol/shared/rules/planner/roadLegKey';
 import type { RoadLeg, RoadTime } from '@periyol/shared/schemas/routeTime';
 import { LruMap } from 'toad-cache';
 import type { Valhalla } from './providers/valhalla';

@@ -1,5 +1,5 @@
 import { LANGUAGE_NAMES } from '@periyol/shared/rules/languages';
-import { parseMenu, type MenuItem } from '@periyol/shared/rules/parseMenu';
+import { parseMenu, type MenuItem } from '@periyol/shared/rules/menu/parseMenu';
 import { MAX_TRANSLATION_CHARACTERS } from '@periyol/shared/rules/toolLimits';
 import type { TranslationResult, TranslationRequest } from '@periyol/shared/schemas/translation';
 import * as z from 'zod';

@@ -1,4 +1,4 @@
-import type { Flag, FlagColour } from '@periyol/shared/rules/sectors';
+import type { Flag, FlagColour } from '@periyol/shared/rules/balloons/sectors';
 import { MAINTENANCE_PAGE, renderFlagPage } from '../../../dev/standIns/flagPage';
 import { readFlags } from '../../src/services/balloons/readFlags';
 import type { TestBackend } from '../support';

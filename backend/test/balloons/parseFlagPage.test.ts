@@ -1,4 +1,4 @@
-import { FLAG_COLOURS, SECTORS } from '@periyol/shared/rules/sectors';
+import { FLAG_COLOURS, SECTORS } from '@periyol/shared/rules/balloons/sectors';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { MAINTENANCE_PAGE, renderFlagPage } from '../../../dev/standIns/flagPage';

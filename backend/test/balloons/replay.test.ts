@@ -1,5 +1,5 @@
-import { flagHeadline } from '@periyol/shared/rules/flagHeadline';
-import { sectorRecord } from '@periyol/shared/rules/sectorRecord';
+import { flagHeadline } from '@periyol/shared/rules/balloons/flagHeadline';
+import { sectorRecord } from '@periyol/shared/rules/balloons/sectorRecord';
 import type { BalloonStatus } from '@periyol/shared/schemas/balloons';
 import { expect, test } from 'vitest';
 import { MAINTENANCE_PAGE } from '../../../dev/standIns/flagPage';

@@ -1,4 +1,4 @@
-import { isRecord } from '@periyol/shared/rules/fieldChanges';
+import { isRecord } from '@periyol/shared/rules/editing/fieldChanges';
 import type { Draft, EntrySummary } from '@periyol/shared/schemas/editing';
 import { errorReplySchema } from '@periyol/shared/schemas/errors';
 import { COLLECTION_NAMES } from '@periyol/shared/schemas/guide';

@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { closestMatch, lineLengthKm, matchStretches } from '@periyol/shared/rules/trailLine';
+import { closestMatch, lineLengthKm, matchStretches } from '@periyol/shared/rules/map/trailLine';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { readTrailLine } from '../../src/services/uploads/readTrailLine';

@@ -3,7 +3,7 @@ import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { readGuide } from '@periyol/content/readGuide';
-import { findPart } from '@periyol/shared/rules/packLayout';
+import { findPart } from '@periyol/shared/rules/guide/packLayout';
 import { packManifestSchema } from '@periyol/shared/schemas/pack';
 import { strFromU8, unzipSync } from 'fflate';
 import { afterAll, expect, test } from 'vitest';

@@ -1,4 +1,4 @@
-import { entryTitle } from '@periyol/shared/rules/entryTitle';
+import { entryTitle } from '@periyol/shared/rules/editing/entryTitle';
 import type { EditableCollection, Entry } from '@periyol/shared/schemas/editing';
 import { ArrowUpToLine, Trash2 } from 'lucide-react';
 import type { ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import { entryTitle, toSlug } from '@periyol/shared/rules/entryTitle';
+import { entryTitle, toSlug } from '@periyol/shared/rules/editing/entryTitle';
 import { entrySchemaOf, type Draft, type EditableCollection } from '@periyol/shared/schemas/editing';
 import { ArrowLeft } from 'lucide-react';
 import Link from 'next/link';

@@ -1,5 +1,5 @@
 import { isLanguage, type Language } from '@periyol/shared/rules/languages';
-import { OTHER_LANGUAGES, textsOf } from '@periyol/shared/rules/outdatedTranslations';
+import { OTHER_LANGUAGES, textsOf } from '@periyol/shared/rules/editing/outdatedTranslations';
 import type { Draft } from '@periyol/shared/schemas/editing';
 import type { ReactNode } from 'react';
 import { languageInEnglish } from '@/lib/wording';

@@ -1,10 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { ApiError } from '@periyol/shared/client/apiError';
-import { wordForEditor } from '@periyol/shared/rules/editorWording';
-import { entryTitle, toSlug } from '@periyol/shared/rules/entryTitle';
-import { fieldChanges } from '@periyol/shared/rules/fieldChanges';
-import { mergeEdits } from '@periyol/shared/rules/mergeEdits';
-import { findOutdated } from '@periyol/shared/rules/outdatedTranslations';
+import { wordForEditor } from '@periyol/shared/rules/editing/editorWording';
+import { entryTitle, toSlug } from '@periyol/shared/rules/editing/entryTitle';
+import { fieldChanges } from '@periyol/shared/rules/editing/fieldChanges';
+import { mergeEdits } from '@periyol/shared/rules/editing/mergeEdits';
+import { findOutdated } from '@periyol/shared/rules/editing/outdatedTranslations';
 import {
   entrySchemaOf,
   type Draft,

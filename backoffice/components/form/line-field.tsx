@@ -1,4 +1,4 @@
-import { pointsOf } from '@periyol/shared/rules/trailLine';
+import { pointsOf } from '@periyol/shared/rules/map/trailLine';
 import { trailLineSchema, type TrailLine } from '@periyol/shared/schemas/trail';
 import { useMutation } from '@tanstack/react-query';
 import { Minus } from 'lucide-react';

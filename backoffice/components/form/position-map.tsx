@@ -1,5 +1,5 @@
 import { isInGuideArea, type Point } from '@periyol/shared/rules/geo';
-import { formatDegrees } from '@periyol/shared/rules/mapLinks';
+import { formatDegrees } from '@periyol/shared/rules/map/mapLinks';
 import type { ReactNode } from 'react';
 import { TileMap } from './tile-map';
 

@@ -7,8 +7,8 @@ import {
   toScreen,
   type Camera,
   type Offset,
-} from '@periyol/shared/rules/mercator';
-import { storedCover, TILE_ZOOMS, tileName } from '@periyol/shared/rules/tileIndex';
+} from '@periyol/shared/rules/map/mercator';
+import { storedCover, TILE_ZOOMS, tileName } from '@periyol/shared/rules/map/tileIndex';
 import { useQuery } from '@tanstack/react-query';
 import { LocateFixed, Minus, Plus } from 'lucide-react';
 import { useCallback, useRef, useState, type PointerEvent, type ReactNode } from 'react';

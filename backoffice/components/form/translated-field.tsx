@@ -1,5 +1,5 @@
 import { writingDirection, type Language } from '@periyol/shared/rules/languages';
-import { OTHER_LANGUAGES, sameTranslation } from '@periyol/shared/rules/outdatedTranslations';
+import { OTHER_LANGUAGES, sameTranslation } from '@periyol/shared/rules/editing/outdatedTranslations';
 import type { Text } from '@periyol/shared/schemas/basics';
 import { Check } from 'lucide-react';
 import { use, useId, type ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import { isRecord } from '@periyol/shared/rules/fieldChanges';
+import { isRecord } from '@periyol/shared/rules/editing/fieldChanges';
 import { pictureSchema } from '@periyol/shared/schemas/basics';
 import type { FieldChange } from '@periyol/shared/schemas/editing';
 import { trailLineSchema } from '@periyol/shared/schemas/trail';

@@ -1,4 +1,4 @@
-import { entryTitle } from '@periyol/shared/rules/entryTitle';
+import { entryTitle } from '@periyol/shared/rules/editing/entryTitle';
 import Link from 'next/link';
 import type { ReactNode } from 'react';
 import { useLeaveWarning } from '@/lib/use-leave-warning';

@@ -1,6 +1,6 @@
-import { comingEvenings } from '@periyol/shared/rules/eveningAlerts';
+import { comingEvenings } from '@periyol/shared/rules/balloons/eveningAlerts';
 import { istanbulTime } from '@periyol/shared/rules/istanbulTime';
-import { rateOutlook } from '@periyol/shared/rules/outlook';
+import { rateOutlook } from '@periyol/shared/rules/balloons/outlook';
 import { DAY_MS, MINUTE_MS, type PlainDate } from '@periyol/shared/rules/plainDate';
 import { sunTimes } from '@periyol/shared/rules/sun';
 import { useTranslation } from 'react-i18next';

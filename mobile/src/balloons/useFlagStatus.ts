@@ -1,9 +1,15 @@
-import { decidingPosting, morningFlag, type SectorRecord } from '@periyol/shared/rules/balloonFlag';
-import { flagHeadline, type Headline } from '@periyol/shared/rules/flagHeadline';
+import { decidingPosting, morningFlag, type SectorRecord } from '@periyol/shared/rules/balloons/balloonFlag';
+import { flagHeadline, type Headline } from '@periyol/shared/rules/balloons/flagHeadline';
 import { istanbulDate } from '@periyol/shared/rules/istanbulTime';
 import { MINUTE_MS, type PlainDate } from '@periyol/shared/rules/plainDate';
-import { sectorRecord } from '@periyol/shared/rules/sectorRecord';
-import { commonFlag, SECTORS, type Flag, type FlagColour, type Sector } from '@periyol/shared/rules/sectors';
+import { sectorRecord } from '@periyol/shared/rules/balloons/sectorRecord';
+import {
+  commonFlag,
+  SECTORS,
+  type Flag,
+  type FlagColour,
+  type Sector,
+} from '@periyol/shared/rules/balloons/sectors';
 import type { BalloonStatus } from '@periyol/shared/schemas/balloons';
 import { useOnlineQuery, type OnlineQuery } from '../api/useOnlineQuery';
 import { useNow } from '../hooks/useNow';

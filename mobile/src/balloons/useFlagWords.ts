@@ -1,4 +1,4 @@
-import type { Posting } from '@periyol/shared/rules/balloonFlag';
+import type { Posting } from '@periyol/shared/rules/balloons/balloonFlag';
 import { istanbulTime } from '@periyol/shared/rules/istanbulTime';
 import { useTranslation } from 'react-i18next';
 import { dotted } from '../i18n/dotted';

@@ -4,7 +4,7 @@ import {
   formatPoint,
   geoLink,
   googleDirectionsLink,
-} from '@periyol/shared/rules/mapLinks';
+} from '@periyol/shared/rules/map/mapLinks';
 import { TRAVEL_MODES } from '@periyol/shared/rules/travelTime';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ListedEntry } from '@periyol/shared/rules/guideListing';
+import type { ListedEntry } from '@periyol/shared/rules/guide/guideListing';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../i18n/useFormat';

@@ -1,4 +1,4 @@
-import type { Flag } from '@periyol/shared/rules/sectors';
+import type { Flag } from '@periyol/shared/rules/balloons/sectors';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Tone } from '../theme/palettes';

@@ -1,4 +1,4 @@
-import { rateOutlook, type OutlookValues } from '@periyol/shared/rules/outlook';
+import { rateOutlook, type OutlookValues } from '@periyol/shared/rules/balloons/outlook';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Tag } from './Tag';

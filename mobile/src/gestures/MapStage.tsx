@@ -12,7 +12,7 @@ import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import { GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnUI } from 'react-native-worklets';
-import { fromWorld, toWorld } from '@periyol/shared/rules/mercator';
+import { fromWorld, toWorld } from '@periyol/shared/rules/map/mercator';
 import { placement, placing, type PlacedProps } from '../components/map/placement';
 import type { MapViewProps, Scene } from '../components/map/scene';
 import { mapGestures } from './mapGestures';

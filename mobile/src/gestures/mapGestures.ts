@@ -1,7 +1,7 @@
 import { Gesture, type ComposedGesture, type GestureTouchEvent } from 'react-native-gesture-handler';
 import type { SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { Offset, Size } from '@periyol/shared/rules/mercator';
+import type { Offset, Size } from '@periyol/shared/rules/map/mercator';
 import { dragged, zoomed, type MapMotion } from './useMapMotion';
 
 const DRAG_SLOP = 6;

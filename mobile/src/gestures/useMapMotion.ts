@@ -11,7 +11,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { GUIDE_AREA } from '@periyol/shared/rules/geo';
-import { TILE_POINTS, toWorld, type Camera, type Offset } from '@periyol/shared/rules/mercator';
+import { TILE_POINTS, toWorld, type Camera, type Offset } from '@periyol/shared/rules/map/mercator';
 import type { Spot } from '../components/map/placement';
 import { REPORT_POINTS, ZOOM } from '../components/map/scene';
 

@@ -1,8 +1,8 @@
-import type { ListedEntry } from '@periyol/shared/rules/guideListing';
-import type { SearchNames } from '@periyol/shared/rules/guideSearch';
+import type { ListedEntry } from '@periyol/shared/rules/guide/guideListing';
+import type { SearchNames } from '@periyol/shared/rules/guide/guideSearch';
 import type { Language } from '@periyol/shared/rules/languages';
-import type { LocalGuide } from '@periyol/shared/rules/localize';
-import { pictureKey, type PictureSize } from '@periyol/shared/rules/packLayout';
+import type { LocalGuide } from '@periyol/shared/rules/guide/localize';
+import { pictureKey, type PictureSize } from '@periyol/shared/rules/guide/packLayout';
 import type { Picture } from '@periyol/shared/schemas/basics';
 import { screenCovers, thumbs } from '../generated/covers';
 import { guides, listings } from '../generated/guide';

@@ -1,6 +1,6 @@
-import type { ListedEntry } from '@periyol/shared/rules/guideListing';
+import type { ListedEntry } from '@periyol/shared/rules/guide/guideListing';
 import type { Language } from '@periyol/shared/rules/languages';
-import type { LocalGuide } from '@periyol/shared/rules/localize';
+import type { LocalGuide } from '@periyol/shared/rules/guide/localize';
 import { useStore } from 'zustand';
 import { useLanguage } from '../i18n/useLanguage';
 import { useLoaded } from '../loading/arrivals';

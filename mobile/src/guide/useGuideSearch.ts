@@ -1,5 +1,5 @@
-import type { ListedEntry } from '@periyol/shared/rules/guideListing';
-import { createSearch, type SearchNames } from '@periyol/shared/rules/guideSearch';
+import type { ListedEntry } from '@periyol/shared/rules/guide/guideListing';
+import { createSearch, type SearchNames } from '@periyol/shared/rules/guide/guideSearch';
 import { useEffect, useMemo, useState } from 'react';
 import { useGuideSource, useListing } from './useGuide';
 

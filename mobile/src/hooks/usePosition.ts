@@ -1,4 +1,4 @@
-import { FIX_PATIENCE_MS, isStaleFix, type Fix } from '@periyol/shared/rules/positionFix';
+import { FIX_PATIENCE_MS, isStaleFix, type Fix } from '@periyol/shared/rules/map/positionFix';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../services/context';

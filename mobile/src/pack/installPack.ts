@@ -1,5 +1,5 @@
 import type { PackCalls } from '@periyol/shared/client/pack';
-import { PACK_FORMAT } from '@periyol/shared/rules/packLayout';
+import { PACK_FORMAT } from '@periyol/shared/rules/guide/packLayout';
 import type { PackManifest } from '@periyol/shared/schemas/pack';
 import type { PackFilesAdapter } from '../device/packFiles/types';
 import type { OpenStore } from '../stores/openStore';

@@ -1,7 +1,7 @@
 import bundledEdition from '@periyol/content/edition.json';
-import type { ListedEntry } from '@periyol/shared/rules/guideListing';
-import type { SearchNames } from '@periyol/shared/rules/guideSearch';
-import type { LocalGuide } from '@periyol/shared/rules/localize';
+import type { ListedEntry } from '@periyol/shared/rules/guide/guideListing';
+import type { SearchNames } from '@periyol/shared/rules/guide/guideSearch';
+import type { LocalGuide } from '@periyol/shared/rules/guide/localize';
 import {
   findPart,
   PACK_FORMAT,
@@ -9,8 +9,8 @@ import {
   pictureKey,
   TEXT_FILES,
   type PackPartName,
-} from '@periyol/shared/rules/packLayout';
-import { TILE_INDEX_FILE, type TileIndex } from '@periyol/shared/rules/tileIndex';
+} from '@periyol/shared/rules/guide/packLayout';
+import { TILE_INDEX_FILE, type TileIndex } from '@periyol/shared/rules/map/tileIndex';
 import type { PackManifest } from '@periyol/shared/schemas/pack';
 import type { PackFilesAdapter } from '../device/packFiles/types';
 import { bundledGuide, type GuideSource } from '../guide/bundledGuide';

@@ -1,4 +1,4 @@
-import type { DaySchedule } from '@periyol/shared/rules/daySchedule';
+import type { DaySchedule } from '@periyol/shared/rules/planner/daySchedule';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
-import { clockTime } from '@periyol/shared/rules/dayClock';
-import type { DaySchedule } from '@periyol/shared/rules/daySchedule';
+import { clockTime } from '@periyol/shared/rules/planner/dayClock';
+import type { DaySchedule } from '@periyol/shared/rules/planner/daySchedule';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Cluster } from '../components/Cluster';

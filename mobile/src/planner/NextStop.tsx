@@ -1,6 +1,6 @@
-import type { TimedVisit } from '@periyol/shared/rules/daySchedule';
-import { changeStop } from '@periyol/shared/rules/routeEdits';
-import { hasRoughPin } from '@periyol/shared/rules/visits';
+import type { TimedVisit } from '@periyol/shared/rules/planner/daySchedule';
+import { changeStop } from '@periyol/shared/rules/planner/routeEdits';
+import { hasRoughPin } from '@periyol/shared/rules/planner/visits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,5 +1,5 @@
 import { GOREME, nearestTo, type Point } from '@periyol/shared/rules/geo';
-import { formatPoint } from '@periyol/shared/rules/mapLinks';
+import { formatPoint } from '@periyol/shared/rules/map/mapLinks';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '../components/form/ChoiceField';

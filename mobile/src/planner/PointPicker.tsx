@@ -1,5 +1,5 @@
 import { isInGuideArea, type Point } from '@periyol/shared/rules/geo';
-import { parsePoint } from '@periyol/shared/rules/parsePoint';
+import { parsePoint } from '@periyol/shared/rules/planner/parsePoint';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

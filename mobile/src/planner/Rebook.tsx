@@ -1,4 +1,4 @@
-import { moveFlight, type BookedFlight } from '@periyol/shared/rules/flightMornings';
+import { moveFlight, type BookedFlight } from '@periyol/shared/rules/planner/flightMornings';
 import type { PlainDate } from '@periyol/shared/rules/plainDate';
 import type { Route } from '@periyol/shared/schemas/route';
 import type { ReactNode } from 'react';

@@ -1,6 +1,6 @@
-import { emptyRoute } from '@periyol/shared/rules/newRoute';
-import { dateOfDay } from '@periyol/shared/rules/routeDates';
-import { hasRoom } from '@periyol/shared/rules/routeEdits';
+import { emptyRoute } from '@periyol/shared/rules/planner/newRoute';
+import { dateOfDay } from '@periyol/shared/rules/planner/routeDates';
+import { hasRoom } from '@periyol/shared/rules/planner/routeEdits';
 import type { Route } from '@periyol/shared/schemas/route';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';

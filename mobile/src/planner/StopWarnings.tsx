@@ -1,4 +1,4 @@
-import type { StopWarning } from '@periyol/shared/rules/stopWarnings';
+import type { StopWarning } from '@periyol/shared/rules/planner/stopWarnings';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Cluster } from '../components/Cluster';

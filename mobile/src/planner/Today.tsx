@@ -1,6 +1,6 @@
-import { minuteOfDay } from '@periyol/shared/rules/dayClock';
+import { minuteOfDay } from '@periyol/shared/rules/planner/dayClock';
 import { istanbulTime } from '@periyol/shared/rules/istanbulTime';
-import { nextVisit } from '@periyol/shared/rules/nextVisit';
+import { nextVisit } from '@periyol/shared/rules/planner/nextVisit';
 import type { Route } from '@periyol/shared/schemas/route';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';

@@ -1,6 +1,6 @@
-import { scheduleRoute, type DaySchedule } from '@periyol/shared/rules/daySchedule';
-import type { LocalGuide, Localized } from '@periyol/shared/rules/localize';
-import { routeFromPlan } from '@periyol/shared/rules/newRoute';
+import { scheduleRoute, type DaySchedule } from '@periyol/shared/rules/planner/daySchedule';
+import type { LocalGuide, Localized } from '@periyol/shared/rules/guide/localize';
+import { routeFromPlan } from '@periyol/shared/rules/planner/newRoute';
 import type { ReadyPlan } from '@periyol/shared/schemas/readyPlan';
 
 /** The days of a ready-made plan, from a copy that is never kept. */

@@ -1,5 +1,5 @@
-import { addStop } from '@periyol/shared/rules/fitStop';
-import { placeStop, trailStop } from '@periyol/shared/rules/newRoute';
+import { addStop } from '@periyol/shared/rules/planner/fitStop';
+import { placeStop, trailStop } from '@periyol/shared/rules/planner/newRoute';
 import type { RouteDay, Stop } from '@periyol/shared/schemas/route';
 import { useHaptics } from '../hooks/useHaptics';
 import { useServices } from '../services/context';

@@ -1,5 +1,5 @@
-import type { Localized } from '@periyol/shared/rules/localize';
-import { routeFromPlan } from '@periyol/shared/rules/newRoute';
+import type { Localized } from '@periyol/shared/rules/guide/localize';
+import { routeFromPlan } from '@periyol/shared/rules/planner/newRoute';
 import type { ReadyPlan } from '@periyol/shared/schemas/readyPlan';
 import { useNavigation } from '@react-navigation/native';
 import { useGuide } from '../guide/useGuide';

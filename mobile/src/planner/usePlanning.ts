@@ -1,4 +1,4 @@
-import { scheduleRoute, type DaySchedule, type Planning } from '@periyol/shared/rules/daySchedule';
+import { scheduleRoute, type DaySchedule, type Planning } from '@periyol/shared/rules/planner/daySchedule';
 import type { Route } from '@periyol/shared/schemas/route';
 import { useGuide } from '../guide/useGuide';
 import { stayStore } from '../stores/stay';

@@ -1,5 +1,5 @@
-import type { Journey } from '@periyol/shared/rules/daySchedule';
-import { roadLegKey } from '@periyol/shared/rules/roadLegKey';
+import type { Journey } from '@periyol/shared/rules/planner/daySchedule';
+import { roadLegKey } from '@periyol/shared/rules/planner/roadLegKey';
 import { MAX_LEGS_PER_REQUEST } from '@periyol/shared/schemas/routeTime';
 import { createStore, useStore } from 'zustand';
 import { useOnlineQuery } from '../api/useOnlineQuery';

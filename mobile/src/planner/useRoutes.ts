@@ -1,4 +1,4 @@
-import type { Stamps } from '@periyol/shared/rules/newRoute';
+import type { Stamps } from '@periyol/shared/rules/planner/newRoute';
 import type { Route } from '@periyol/shared/schemas/route';
 import { useServices } from '../services/context';
 import { routesStore } from '../stores/routes';

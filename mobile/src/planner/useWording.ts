@@ -1,5 +1,5 @@
-import { clockTime, dayOffset } from '@periyol/shared/rules/dayClock';
-import type { DaySchedule, Leg, TimedVisit } from '@periyol/shared/rules/daySchedule';
+import { clockTime, dayOffset } from '@periyol/shared/rules/planner/dayClock';
+import type { DaySchedule, Leg, TimedVisit } from '@periyol/shared/rules/planner/daySchedule';
 import type { PlainDate } from '@periyol/shared/rules/plainDate';
 import { useTranslation } from 'react-i18next';
 import { dotted } from '../i18n/dotted';

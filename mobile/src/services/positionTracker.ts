@@ -1,4 +1,4 @@
-import type { Fix } from '@periyol/shared/rules/positionFix';
+import type { Fix } from '@periyol/shared/rules/map/positionFix';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { LocationAccess } from '../device/location/types';
 import { perApp } from './perApp';

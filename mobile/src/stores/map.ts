@@ -1,4 +1,4 @@
-import { MAP_LAYERS, type MapLayer } from '@periyol/shared/rules/mapLayers';
+import { MAP_LAYERS, type MapLayer } from '@periyol/shared/rules/map/mapLayers';
 import { defineStore } from './defineStore';
 
 interface MapChoices {

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { afterAll, beforeAll, describe, expect, test, vi } from 'vitest';
-import { morningFlag, type Posting } from '../src/rules/balloonFlag';
-import { comingEvenings } from '../src/rules/eveningAlerts';
-import { flagHeadline } from '../src/rules/flagHeadline';
+import { morningFlag, type Posting } from '../src/rules/balloons/balloonFlag';
+import { comingEvenings } from '../src/rules/balloons/eveningAlerts';
+import { flagHeadline } from '../src/rules/balloons/flagHeadline';
 import { istanbulDate, istanbulTime } from '../src/rules/istanbulTime';
-import { FLAG_COLOURS, type FlagColour } from '../src/rules/sectors';
+import { FLAG_COLOURS, type FlagColour } from '../src/rules/balloons/sectors';
 
 /** Istanbul time in November 2026, on the 9th unless a day is given. The sun rises at 07:16. */
 const at = (text: string) => {

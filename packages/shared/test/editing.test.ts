@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { toSlug } from '../src/rules/entryTitle';
-import { fieldChanges } from '../src/rules/fieldChanges';
-import { mergeEdits } from '../src/rules/mergeEdits';
-import { findOutdated } from '../src/rules/outdatedTranslations';
+import { toSlug } from '../src/rules/editing/entryTitle';
+import { fieldChanges } from '../src/rules/editing/fieldChanges';
+import { mergeEdits } from '../src/rules/editing/mergeEdits';
+import { findOutdated } from '../src/rules/editing/outdatedTranslations';
 import { slugSchema } from '../src/schemas/basics';
 
 const SEEDED = { seed: 6 };

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { clusterPins, PIN_SPACING } from '../src/rules/clusterPins';
+import { clusterPins, PIN_SPACING } from '../src/rules/map/clusterPins';
 import { distanceKm, GOREME } from '../src/rules/geo';
-import { shownKind } from '../src/rules/mapLayers';
-import { clearTownNames, pinsWithRoom } from '../src/rules/mapLettering';
-import { fitCamera, fromScreen, tileOnScreen, tilesInView, toScreen } from '../src/rules/mercator';
-import { scaleBar } from '../src/rules/scaleBar';
-import { indexTiles, storedCover } from '../src/rules/tileIndex';
+import { shownKind } from '../src/rules/map/mapLayers';
+import { clearTownNames, pinsWithRoom } from '../src/rules/map/mapLettering';
+import { fitCamera, fromScreen, tileOnScreen, tilesInView, toScreen } from '../src/rules/map/mercator';
+import { scaleBar } from '../src/rules/map/scaleBar';
+import { indexTiles, storedCover } from '../src/rules/map/tileIndex';
 
 const SEEDED = { seed: 11 };
 const SCREEN = { width: 390, height: 700 };

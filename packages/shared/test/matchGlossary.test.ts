@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createGlossaryMatcher } from '../src/rules/matchGlossary';
+import { createGlossaryMatcher } from '../src/rules/menu/matchGlossary';
 import type { Foodstuff } from '../src/schemas/food';
 
 const term = (turkish: string, usuallyContains: Foodstuff[] = [], aliases: string[] = []) => ({

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { correctPrice, pendingTranslation, readScan, withReply } from '../src/rules/menuScan';
-import { parseMenu } from '../src/rules/parseMenu';
+import { correctPrice, pendingTranslation, readScan, withReply } from '../src/rules/menu/menuScan';
+import { parseMenu } from '../src/rules/menu/parseMenu';
 import type { TranslationJob } from '../src/schemas/translationJob';
 
 const scan = (text: string): TranslationJob => ({

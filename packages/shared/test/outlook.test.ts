@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { rateOutlook } from '../src/rules/outlook';
+import { rateOutlook } from '../src/rules/balloons/outlook';
 
 const atTheLimit = { windKmh: 10, gustKmh: 15, rainMm: 0, mistRisk: 0.29, lowCloudRisk: 0.29 };
 const measures = Object.keys(atTheLimit) as (keyof typeof atTheLimit)[];

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { cornersOfBox, type TextFragment } from '../src/rules/pageLayout';
-import { pairByPosition } from '../src/rules/pairByPosition';
-import { parseMenu } from '../src/rules/parseMenu';
+import { cornersOfBox, type TextFragment } from '../src/rules/menu/pageLayout';
+import { pairByPosition } from '../src/rules/menu/pairByPosition';
+import { parseMenu } from '../src/rules/menu/parseMenu';
 
 type Box = [text: string, left: number, top: number];
 

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { readLiraAmount } from '../src/rules/liraAmount';
-import { parseMenu } from '../src/rules/parseMenu';
+import { readLiraAmount } from '../src/rules/menu/liraAmount';
+import { parseMenu } from '../src/rules/menu/parseMenu';
 
 const pairs = (text: string) => parseMenu(text).map(({ name, priceTry }) => [name, priceTry]);
 const SEEDED = { seed: 50180, numRuns: 500 };

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { daylightMinutesLeft } from '../src/rules/daylight';
-import { lineLengthKm, nearestTrail } from '../src/rules/trailLine';
+import { daylightMinutesLeft } from '../src/rules/map/daylight';
+import { lineLengthKm, nearestTrail } from '../src/rules/map/trailLine';
 import {
   followLine,
   kmToGo,
@@ -9,8 +9,8 @@ import {
   minutesToGo,
   turnRound,
   type TrailProgress,
-} from '../src/rules/trailProgress';
-import { writeGpx } from '../src/rules/writeGpx';
+} from '../src/rules/map/trailProgress';
+import { writeGpx } from '../src/rules/map/writeGpx';
 import type { TrailLine } from '../src/schemas/trail';
 
 type Step = [east: number, north: number, accuracyM?: number];

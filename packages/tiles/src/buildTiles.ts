@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
 import { mkdir, mkdtemp, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import type { Tile } from '@periyol/shared/rules/mercator';
-import { indexTiles, TILE_INDEX_FILE, TILE_THEMES } from '@periyol/shared/rules/tileIndex';
+import type { Tile } from '@periyol/shared/rules/map/mercator';
+import { indexTiles, TILE_INDEX_FILE, TILE_THEMES } from '@periyol/shared/rules/map/tileIndex';
 import { loadMapnik } from './mapnik';
 import { MapSourceError } from './MapSourceError';
 import { readFeatures, type MapSources } from './readFeatures';

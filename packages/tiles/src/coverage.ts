@@ -6,8 +6,8 @@ import {
   toWorld,
   worldPoints,
   type Tile,
-} from '@periyol/shared/rules/mercator';
-import { TILE_ZOOMS, withoutRepeats } from '@periyol/shared/rules/tileIndex';
+} from '@periyol/shared/rules/map/mercator';
+import { TILE_ZOOMS, withoutRepeats } from '@periyol/shared/rules/map/tileIndex';
 
 /** How far the closest tiles reach around a place or a trail. Each wider level reaches that much further. */
 const REACH_METRES = 600;

@@ -1,4 +1,4 @@
-import { pointsOf } from '@periyol/shared/rules/trailLine';
+import { pointsOf } from '@periyol/shared/rules/map/trailLine';
 import type { Guide } from '@periyol/shared/schemas/guide';
 import type { TileJob } from './buildTiles';
 import { planTiles } from './coverage';

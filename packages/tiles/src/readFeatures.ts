@@ -1,7 +1,7 @@
 import { foldForSearch } from '@periyol/shared/rules/foldForSearch';
 import { distanceKm } from '@periyol/shared/rules/geo';
-import { tilesInView } from '@periyol/shared/rules/mercator';
-import { storedAncestor, type TileIndex } from '@periyol/shared/rules/tileIndex';
+import { tilesInView } from '@periyol/shared/rules/map/mercator';
+import { storedAncestor, type TileIndex } from '@periyol/shared/rules/map/tileIndex';
 import type { Region } from '@periyol/shared/schemas/place';
 import type { MapFeature } from './features';
 import { readExtract } from './readExtract';

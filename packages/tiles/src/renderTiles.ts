@@ -1,14 +1,14 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import { EQUATOR_METRES, TILE_POINTS, type Tile } from '@periyol/shared/rules/mercator';
+import { EQUATOR_METRES, TILE_POINTS, type Tile } from '@periyol/shared/rules/map/mercator';
 import {
   TILE_THEMES,
   tileName,
   tilePath,
   withoutRepeats,
   type TileTheme,
-} from '@periyol/shared/rules/tileIndex';
+} from '@periyol/shared/rules/map/tileIndex';
 import type { Mapnik, MapnikImage } from './mapnik';
 import { inksOf } from './style/inks';
 import { styleSheet } from './style/styleSheet';

@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { TILE_INDEX_FILE, TILE_THEMES, tilePath, type TileIndex } from '@periyol/shared/rules/tileIndex';
+import { TILE_INDEX_FILE, TILE_THEMES, tilePath, type TileIndex } from '@periyol/shared/rules/map/tileIndex';
 
 /** The sorted relative paths of a folder's tiles and of its index. A folder with no index has none. */
 export async function listTileFiles(folder: string): Promise<string[]> {

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
-import { tilePath, type TileTheme } from '@periyol/shared/rules/tileIndex';
+import { tilePath, type TileTheme } from '@periyol/shared/rules/map/tileIndex';
 import { buildTiles } from '../src/buildTiles';
 import { loadMapnik } from '../src/mapnik';
 import { PALETTES } from '../src/style/palettes';

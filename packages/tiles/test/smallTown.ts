@@ -1,4 +1,4 @@
-import { fromWorld } from '@periyol/shared/rules/mercator';
+import { fromWorld } from '@periyol/shared/rules/map/mercator';
 import type { OsmElement } from '../src/osmElements';
 import type { Tags } from '../src/osmRoles';
 

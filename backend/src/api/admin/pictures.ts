@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import { hasCover, renderCovers } from '@periyol/content/covers';
-import { TILE_INDEX_FILE, tilePath } from '@periyol/shared/rules/tileIndex';
+import { TILE_INDEX_FILE, tilePath } from '@periyol/shared/rules/map/tileIndex';
 import { sha256Schema, slugSchema } from '@periyol/shared/schemas/basics';
 import type { FastifyReply } from 'fastify';
 import * as z from 'zod';

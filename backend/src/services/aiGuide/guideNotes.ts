@@ -1,5 +1,5 @@
 import type { Language } from '@periyol/shared/rules/languages';
-import { localizeGuide, type LocalGuide } from '@periyol/shared/rules/localize';
+import { localizeGuide, type LocalGuide } from '@periyol/shared/rules/guide/localize';
 import type { CitedEntry } from '@periyol/shared/schemas/aiGuide';
 import type { Guide } from '@periyol/shared/schemas/guide';
 

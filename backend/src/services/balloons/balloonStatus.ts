@@ -1,7 +1,7 @@
-import { decidingPosting, morningFlag, postingsFor } from '@periyol/shared/rules/balloonFlag';
+import { decidingPosting, morningFlag, postingsFor } from '@periyol/shared/rules/balloons/balloonFlag';
 import { istanbulDate } from '@periyol/shared/rules/istanbulTime';
 import { addDays, type PlainDate } from '@periyol/shared/rules/plainDate';
-import { OFFICIAL_FLAG_PAGE, SECTORS, type Flag } from '@periyol/shared/rules/sectors';
+import { OFFICIAL_FLAG_PAGE, SECTORS, type Flag } from '@periyol/shared/rules/balloons/sectors';
 import type { BalloonStatus } from '@periyol/shared/schemas/balloons';
 import type { Database } from '../../core/database';
 import { lastRead } from '../providerReads';

@@ -1,5 +1,5 @@
-import type { Posting } from '@periyol/shared/rules/balloonFlag';
-import { FLAG_COLOURS, SECTORS, type Sector } from '@periyol/shared/rules/sectors';
+import type { Posting } from '@periyol/shared/rules/balloons/balloonFlag';
+import { FLAG_COLOURS, SECTORS, type Sector } from '@periyol/shared/rules/balloons/sectors';
 import { parse, type HTMLElement } from 'node-html-parser';
 import { ServiceError } from '../../core/errors';
 

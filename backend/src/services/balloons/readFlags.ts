@@ -1,4 +1,4 @@
-import { morningEnd } from '@periyol/shared/rules/balloonFlag';
+import { morningEnd } from '@periyol/shared/rules/balloons/balloonFlag';
 import { istanbulDate } from '@periyol/shared/rules/istanbulTime';
 import { HOUR_MS, MINUTE_MS } from '@periyol/shared/rules/plainDate';
 import { sunTimes } from '@periyol/shared/rules/sun';

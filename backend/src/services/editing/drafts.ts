@@ -1,8 +1,8 @@
-import { wordForEditor } from '@periyol/shared/rules/editorWording';
-import { entryTitle } from '@periyol/shared/rules/entryTitle';
-import { isRecord } from '@periyol/shared/rules/fieldChanges';
+import { wordForEditor } from '@periyol/shared/rules/editing/editorWording';
+import { entryTitle } from '@periyol/shared/rules/editing/entryTitle';
+import { isRecord } from '@periyol/shared/rules/editing/fieldChanges';
 import { istanbulDate } from '@periyol/shared/rules/istanbulTime';
-import { findOutdated } from '@periyol/shared/rules/outdatedTranslations';
+import { findOutdated } from '@periyol/shared/rules/editing/outdatedTranslations';
 import {
   entrySchemaOf,
   type Draft,

@@ -1,5 +1,5 @@
 import { LANGUAGE_NAMES, type Language } from '@periyol/shared/rules/languages';
-import { OTHER_LANGUAGES, textsOf } from '@periyol/shared/rules/outdatedTranslations';
+import { OTHER_LANGUAGES, textsOf } from '@periyol/shared/rules/editing/outdatedTranslations';
 import { addDays, daysBetween, mayBeOutdated, type PlainDate } from '@periyol/shared/rules/plainDate';
 import type { Draft, Task } from '@periyol/shared/schemas/editing';
 import type { CollectionName, Guide } from '@periyol/shared/schemas/guide';

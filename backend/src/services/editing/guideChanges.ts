@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
-import { wordForEditor } from '@periyol/shared/rules/editorWording';
-import { entryTitle, inWords } from '@periyol/shared/rules/entryTitle';
-import { fieldChanges } from '@periyol/shared/rules/fieldChanges';
+import { wordForEditor } from '@periyol/shared/rules/editing/editorWording';
+import { entryTitle, inWords } from '@periyol/shared/rules/editing/entryTitle';
+import { fieldChanges } from '@periyol/shared/rules/editing/fieldChanges';
 import type { FieldPath, GuideChanges, Review } from '@periyol/shared/schemas/editing';
 import { COLLECTION_NAMES, type CollectionName } from '@periyol/shared/schemas/guide';
 import { publishableGuideSchema } from '../illustrations';

@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
 import { foldForSearch } from '@periyol/shared/rules/foldForSearch';
 import { istanbulDate } from '@periyol/shared/rules/istanbulTime';
-import { mapTexts } from '@periyol/shared/rules/localize';
-import { textsOf } from '@periyol/shared/rules/outdatedTranslations';
+import { mapTexts } from '@periyol/shared/rules/guide/localize';
+import { textsOf } from '@periyol/shared/rules/editing/outdatedTranslations';
 import type { OfferPreview } from '@periyol/shared/schemas/editing';
 import type { Offer } from '@periyol/shared/schemas/offer';
 import { ServiceError } from '../../core/errors';

@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { mergeEdits } from '@periyol/shared/rules/mergeEdits';
+import { mergeEdits } from '@periyol/shared/rules/editing/mergeEdits';
 import type { Entry } from '@periyol/shared/schemas/editing';
 import { COLLECTION_NAMES, type CollectionName } from '@periyol/shared/schemas/guide';
 

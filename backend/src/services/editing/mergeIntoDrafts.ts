@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { findOutdated } from '@periyol/shared/rules/outdatedTranslations';
+import { findOutdated } from '@periyol/shared/rules/editing/outdatedTranslations';
 import { COLLECTION_NAMES } from '@periyol/shared/schemas/guide';
 import {
   deleteRow,

@@ -1,4 +1,4 @@
-import { findOutdated } from '@periyol/shared/rules/outdatedTranslations';
+import { findOutdated } from '@periyol/shared/rules/editing/outdatedTranslations';
 import type { Offer } from '@periyol/shared/schemas/offer';
 import type { Database } from '../../core/database';
 import { editAlone, nextPosition, readRows, writeRows, type EditingContext } from './draftRows';

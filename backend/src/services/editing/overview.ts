@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { entryTitle, inWords } from '@periyol/shared/rules/entryTitle';
+import { entryTitle, inWords } from '@periyol/shared/rules/editing/entryTitle';
 import { istanbulDate } from '@periyol/shared/rules/istanbulTime';
 import { formatMoney } from '@periyol/shared/rules/money';
 import { MINUTE_MS } from '@periyol/shared/rules/plainDate';

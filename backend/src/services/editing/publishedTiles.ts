@@ -1,4 +1,4 @@
-import { findPart } from '@periyol/shared/rules/packLayout';
+import { findPart } from '@periyol/shared/rules/guide/packLayout';
 import { unzipSync, type Unzipped } from 'fflate';
 import type { Database } from '../../core/database';
 import { getBlob } from '../blobs';

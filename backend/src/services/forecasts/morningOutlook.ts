@@ -1,7 +1,7 @@
 import { istanbulTime } from '@periyol/shared/rules/istanbulTime';
-import { OUTLOOK_WARNINGS, type OutlookWarning } from '@periyol/shared/rules/outlook';
+import { OUTLOOK_WARNINGS, type OutlookWarning } from '@periyol/shared/rules/balloons/outlook';
 import { HOUR_MS, MINUTE_MS, type PlainDate } from '@periyol/shared/rules/plainDate';
-import { skyOf } from '@periyol/shared/rules/sky';
+import { skyOf } from '@periyol/shared/rules/balloons/sky';
 import { sunTimes } from '@periyol/shared/rules/sun';
 import type { FlightOutlook } from '@periyol/shared/schemas/balloons';
 

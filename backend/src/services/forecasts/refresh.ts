@@ -1,4 +1,4 @@
-import { isBeforeFive } from '@periyol/shared/rules/balloonFlag';
+import { isBeforeFive } from '@periyol/shared/rules/balloons/balloonFlag';
 import { GOREME } from '@periyol/shared/rules/geo';
 import { istanbulDate } from '@periyol/shared/rules/istanbulTime';
 import { addDays } from '@periyol/shared/rules/plainDate';

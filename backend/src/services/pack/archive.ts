@@ -1,4 +1,4 @@
-import type { PackPartName } from '@periyol/shared/rules/packLayout';
+import type { PackPartName } from '@periyol/shared/rules/guide/packLayout';
 import type { PackPart } from '@periyol/shared/schemas/pack';
 import { zipSync, type Zippable } from 'fflate';
 import { sha256 } from '../blobs';

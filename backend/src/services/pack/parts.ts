@@ -1,11 +1,16 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setImmediate } from 'node:timers/promises';
-import { listGuide } from '@periyol/shared/rules/guideListing';
-import { collectSearchNames } from '@periyol/shared/rules/guideSearch';
+import { listGuide } from '@periyol/shared/rules/guide/guideListing';
+import { collectSearchNames } from '@periyol/shared/rules/guide/guideSearch';
 import { LANGUAGES } from '@periyol/shared/rules/languages';
-import { localizeGuide } from '@periyol/shared/rules/localize';
-import { pictureFileName, pictureKey, TEXT_FILES, type PackPartName } from '@periyol/shared/rules/packLayout';
+import { localizeGuide } from '@periyol/shared/rules/guide/localize';
+import {
+  pictureFileName,
+  pictureKey,
+  TEXT_FILES,
+  type PackPartName,
+} from '@periyol/shared/rules/guide/packLayout';
 import type { Picture } from '@periyol/shared/schemas/basics';
 import type { Guide } from '@periyol/shared/schemas/guide';
 import type { PackPart } from '@periyol/shared/schemas/pack';

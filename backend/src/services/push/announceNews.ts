@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
-import { decidingPosting, morningEnd, type Posting } from '@periyol/shared/rules/balloonFlag';
+import { decidingPosting, morningEnd, type Posting } from '@periyol/shared/rules/balloons/balloonFlag';
 import { istanbulDate } from '@periyol/shared/rules/istanbulTime';
 import { addDays, type PlainDate } from '@periyol/shared/rules/plainDate';
-import { SECTORS } from '@periyol/shared/rules/sectors';
+import { SECTORS } from '@periyol/shared/rules/balloons/sectors';
 import { desc, eq } from 'drizzle-orm';
 import type { Database } from '../../core/database';
 import { announcements, type Announcement } from '../../models/push';

@@ -1,5 +1,5 @@
 import { setTimeout as pause } from 'node:timers/promises';
-import { BALLOON_ALERT_CHANNEL } from '@periyol/shared/rules/sectors';
+import { BALLOON_ALERT_CHANNEL } from '@periyol/shared/rules/balloons/sectors';
 import { and, eq, gt, inArray, not, sql } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import { withLock, type Database } from '../../core/database';

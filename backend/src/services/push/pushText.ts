@@ -1,7 +1,7 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { istanbulTime } from '@periyol/shared/rules/istanbulTime';
 import { LANGUAGES, type Language } from '@periyol/shared/rules/languages';
-import { SECTORS } from '@periyol/shared/rules/sectors';
+import { SECTORS } from '@periyol/shared/rules/balloons/sectors';
 import english from '../../i18n/en.json' with { type: 'json' };
 import type { Announcement } from '../../models/push';
 

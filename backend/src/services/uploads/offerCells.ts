@@ -1,7 +1,7 @@
 import { toAsciiDigits } from '@periyol/shared/rules/digits';
-import { toSlug } from '@periyol/shared/rules/entryTitle';
+import { toSlug } from '@periyol/shared/rules/editing/entryTitle';
 import { foldForSearch } from '@periyol/shared/rules/foldForSearch';
-import { readLiraAmount } from '@periyol/shared/rules/liraAmount';
+import { readLiraAmount } from '@periyol/shared/rules/menu/liraAmount';
 import type { Text } from '@periyol/shared/schemas/basics';
 import type { Offer } from '@periyol/shared/schemas/offer';
 import { format, isValid, parse } from 'date-fns';

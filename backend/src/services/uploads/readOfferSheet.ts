@@ -1,5 +1,5 @@
-import { wordForEditor } from '@periyol/shared/rules/editorWording';
-import { toSlug } from '@periyol/shared/rules/entryTitle';
+import { wordForEditor } from '@periyol/shared/rules/editing/editorWording';
+import { toSlug } from '@periyol/shared/rules/editing/entryTitle';
 import type { PlainDate } from '@periyol/shared/rules/plainDate';
 import type { RowError } from '@periyol/shared/schemas/editing';
 import { offerSchema, type Offer } from '@periyol/shared/schemas/offer';

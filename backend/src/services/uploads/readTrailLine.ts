@@ -1,5 +1,5 @@
 import { distanceKm, GOREME, isInGuideArea, radians, type Point } from '@periyol/shared/rules/geo';
-import { formatDegrees } from '@periyol/shared/rules/mapLinks';
+import { formatDegrees } from '@periyol/shared/rules/map/mapLinks';
 import { importedLineSchema, type ImportedLine } from '@periyol/shared/schemas/editing';
 import type { Segment } from '@periyol/shared/schemas/trail';
 import simplify from 'simplify-js';

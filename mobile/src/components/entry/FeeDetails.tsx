@@ -1,4 +1,4 @@
-import type { Localized } from '@periyol/shared/rules/localize';
+import type { Localized } from '@periyol/shared/rules/guide/localize';
 import { formatMoney } from '@periyol/shared/rules/money';
 import type { Fee } from '@periyol/shared/schemas/place';
 import type { ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import type { ListedCollection } from '@periyol/shared/rules/guideListing';
+import type { ListedCollection } from '@periyol/shared/rules/guide/guideListing';
 import type { ReactNode } from 'react';
 import { useListing } from '../../guide/useGuide';
 import { EntryTile } from '../EntryTile';

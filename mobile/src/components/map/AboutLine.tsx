@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Localized } from '@periyol/shared/rules/localize';
-import { lineLengthKm } from '@periyol/shared/rules/trailLine';
-import { lineFit } from '@periyol/shared/rules/trailProgress';
-import { writeGpx } from '@periyol/shared/rules/writeGpx';
+import type { Localized } from '@periyol/shared/rules/guide/localize';
+import { lineLengthKm } from '@periyol/shared/rules/map/trailLine';
+import { lineFit } from '@periyol/shared/rules/map/trailProgress';
+import { writeGpx } from '@periyol/shared/rules/map/writeGpx';
 import type { Trail, TrailLine } from '@periyol/shared/schemas/trail';
 import { useFormat } from '../../i18n/useFormat';
 import { useServices } from '../../services/context';

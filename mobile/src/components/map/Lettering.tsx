@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, Text as NativeText } from 'react-native';
-import { MAP_COLOURS } from '@periyol/shared/rules/mapColours';
+import { MAP_COLOURS } from '@periyol/shared/rules/map/mapColours';
 import type { ColorName } from '../../theme/palettes';
 import { useTheme } from '../../theme/useTheme';
 import { Text } from '../Text';

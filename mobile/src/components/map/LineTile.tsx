@@ -1,7 +1,7 @@
 import { Fragment, memo, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { TILE_POINTS, type Tile } from '@periyol/shared/rules/mercator';
+import { TILE_POINTS, type Tile } from '@periyol/shared/rules/map/mercator';
 import { pathInTile, touchesTile } from './lineShapes';
 import type { MapLine } from './scene';
 import { useLineInks } from './useLineInks';

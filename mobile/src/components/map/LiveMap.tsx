@@ -11,7 +11,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Point } from '@periyol/shared/rules/geo';
-import { toScreen, type Camera } from '@periyol/shared/rules/mercator';
+import { toScreen, type Camera } from '@periyol/shared/rules/map/mercator';
 import { useGuide } from '../../guide/useGuide';
 import { useAdapter } from '../../hooks/useAdapter';
 import { COLUMN, TARGET } from '../../theme/tokens';

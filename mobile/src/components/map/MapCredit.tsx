@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { MAP_COLOURS } from '@periyol/shared/rules/mapColours';
+import { MAP_COLOURS } from '@periyol/shared/rules/map/mapColours';
 import { useTheme } from '../../theme/useTheme';
 import { Text } from '../Text';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MAP_COLOURS } from '@periyol/shared/rules/mapColours';
+import { MAP_COLOURS } from '@periyol/shared/rules/map/mapColours';
 import { Boundary } from '../../loading/Boundary';
 import { RADIUS } from '../../theme/tokens';
 import { themedStyles, useTheme } from '../../theme/useTheme';

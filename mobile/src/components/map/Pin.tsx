@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CAPTION } from '@periyol/shared/rules/mapLettering';
+import { CAPTION } from '@periyol/shared/rules/map/mapLettering';
 import { TARGET } from '../../theme/tokens';
 import { Tap } from '../Tap';
 import { Lettering } from './Lettering';

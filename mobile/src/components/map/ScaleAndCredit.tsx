@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Camera } from '@periyol/shared/rules/mercator';
-import { scaleBar } from '@periyol/shared/rules/scaleBar';
+import type { Camera } from '@periyol/shared/rules/map/mercator';
+import { scaleBar } from '@periyol/shared/rules/map/scaleBar';
 import { useLinks } from '../../hooks/useLinks';
 import { useFormat } from '../../i18n/useFormat';
 import { TARGET } from '../../theme/tokens';

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { memo, useMemo, type ComponentType, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { townNameDrop, townsWithRoom } from '@periyol/shared/rules/mapLettering';
+import { townNameDrop, townsWithRoom } from '@periyol/shared/rules/map/mapLettering';
 import {
   metresPerPoint,
   TILE_POINTS,
@@ -10,10 +10,10 @@ import {
   toWorld,
   type Camera,
   type Size,
-} from '@periyol/shared/rules/mercator';
+} from '@periyol/shared/rules/map/mercator';
 import type { Point } from '@periyol/shared/rules/geo';
-import type { Fix } from '@periyol/shared/rules/positionFix';
-import { storedCover, tileName, tilePath } from '@periyol/shared/rules/tileIndex';
+import type { Fix } from '@periyol/shared/rules/map/positionFix';
+import { storedCover, tileName, tilePath } from '@periyol/shared/rules/map/tileIndex';
 import type { Segment } from '@periyol/shared/schemas/trail';
 import valleyPaths from '../../generated/valleyPaths.json';
 import { useGuide } from '../../guide/useGuide';

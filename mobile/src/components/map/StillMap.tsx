@@ -1,9 +1,9 @@
 import { createContext, use, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { GOREME, type Point } from '@periyol/shared/rules/geo';
-import { toWorld, type Size } from '@periyol/shared/rules/mercator';
-import { isStaleFix, type Fix } from '@periyol/shared/rules/positionFix';
-import { pointsOf } from '@periyol/shared/rules/trailLine';
+import { toWorld, type Size } from '@periyol/shared/rules/map/mercator';
+import { isStaleFix, type Fix } from '@periyol/shared/rules/map/positionFix';
+import { pointsOf } from '@periyol/shared/rules/map/trailLine';
 import type { Segment } from '@periyol/shared/schemas/trail';
 import { usePackTiles } from '../../pack/usePackTiles';
 import { useServices } from '../../services/context';

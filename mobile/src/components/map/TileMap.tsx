@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MAP_COLOURS } from '@periyol/shared/rules/mapColours';
+import { MAP_COLOURS } from '@periyol/shared/rules/map/mapColours';
 import { MapStage } from '../../gestures';
 import { TARGET } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';

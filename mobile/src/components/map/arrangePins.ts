@@ -1,6 +1,6 @@
-import { clusterPins, type Cluster } from '@periyol/shared/rules/clusterPins';
+import { clusterPins, type Cluster } from '@periyol/shared/rules/map/clusterPins';
 import type { Point } from '@periyol/shared/rules/geo';
-import { clearTownNames, EXACT_PINS_ZOOM, pinsWithRoom } from '@periyol/shared/rules/mapLettering';
+import { clearTownNames, EXACT_PINS_ZOOM, pinsWithRoom } from '@periyol/shared/rules/map/mapLettering';
 import { ZOOM, type MapPin } from './scene';
 
 const LISTED_STOPS = 3;

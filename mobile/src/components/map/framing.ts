@@ -1,6 +1,6 @@
 import type { LayoutRectangle } from 'react-native';
 import type { Point } from '@periyol/shared/rules/geo';
-import { fitCamera, fromScreen, type Camera, type Size } from '@periyol/shared/rules/mercator';
+import { fitCamera, fromScreen, type Camera, type Size } from '@periyol/shared/rules/map/mercator';
 import { TARGET } from '../../theme/tokens';
 import { tileLevel, ZOOM } from './scene';
 

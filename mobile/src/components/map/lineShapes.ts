@@ -1,5 +1,5 @@
-import { TILE_POINTS, toWorld, type Offset, type Tile } from '@periyol/shared/rules/mercator';
-import { pointsOf } from '@periyol/shared/rules/trailLine';
+import { TILE_POINTS, toWorld, type Offset, type Tile } from '@periyol/shared/rules/map/mercator';
+import { pointsOf } from '@periyol/shared/rules/map/trailLine';
 import type { Segment } from '@periyol/shared/schemas/trail';
 import type { MapLine } from './scene';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, type ViewStyle } from 'react-native';
-import { TILE_POINTS, type Offset, type Tile } from '@periyol/shared/rules/mercator';
+import { TILE_POINTS, type Offset, type Tile } from '@periyol/shared/rules/map/mercator';
 
 /** Where a part's middle lies in the world. With a `zoom` it is life-size there and scales with the map. */
 export interface Spot extends Offset {

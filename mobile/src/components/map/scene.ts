@@ -1,7 +1,7 @@
 import type { Ref } from 'react';
 import type { Point } from '@periyol/shared/rules/geo';
-import type { Camera, Size } from '@periyol/shared/rules/mercator';
-import type { Fix } from '@periyol/shared/rules/positionFix';
+import type { Camera, Size } from '@periyol/shared/rules/map/mercator';
+import type { Fix } from '@periyol/shared/rules/map/positionFix';
 import type { Segment } from '@periyol/shared/schemas/trail';
 import type { IconName } from '../Icon';
 

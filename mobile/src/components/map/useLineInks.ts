@@ -1,4 +1,4 @@
-import { MAP_COLOURS } from '@periyol/shared/rules/mapColours';
+import { MAP_COLOURS } from '@periyol/shared/rules/map/mapColours';
 import { useTheme } from '../../theme/useTheme';
 import type { MapLine } from './scene';
 

@@ -1,5 +1,5 @@
 import { istanbulDate } from '@periyol/shared/rules/istanbulTime';
-import { findPart } from '@periyol/shared/rules/packLayout';
+import { findPart } from '@periyol/shared/rules/guide/packLayout';
 import type { PackManifest } from '@periyol/shared/schemas/pack';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { clockTime } from '@periyol/shared/rules/dayClock';
+import { clockTime } from '@periyol/shared/rules/planner/dayClock';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Platform } from 'react-native';

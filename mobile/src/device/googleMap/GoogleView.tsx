@@ -9,7 +9,7 @@ import MapView, {
   type MapMarkerProps,
 } from 'react-native-maps';
 import type { Point } from '@periyol/shared/rules/geo';
-import { pointsOf } from '@periyol/shared/rules/trailLine';
+import { pointsOf } from '@periyol/shared/rules/map/trailLine';
 import { PinFace } from '../../components/map/PinFace';
 import { PositionDot } from '../../components/map/PositionDot';
 import { ZOOM } from '../../components/map/scene';

@@ -1,4 +1,4 @@
-import type { Fix } from '@periyol/shared/rules/positionFix';
+import type { Fix } from '@periyol/shared/rules/map/positionFix';
 import * as Location from 'expo-location';
 import type { LocationAdapter } from './types';
 

@@ -1,4 +1,4 @@
-import type { Fix } from '@periyol/shared/rules/positionFix';
+import type { Fix } from '@periyol/shared/rules/map/positionFix';
 
 /** `off` covers both a refusal and location services that are switched off. */
 export type LocationAccess = 'unasked' | 'on' | 'off';

@@ -1,4 +1,4 @@
-import { BALLOON_ALERT_CHANNEL } from '@periyol/shared/rules/sectors';
+import { BALLOON_ALERT_CHANNEL } from '@periyol/shared/rules/balloons/sectors';
 import * as Notifications from 'expo-notifications';
 import { accessOf } from '../permissionAccess';
 import type { NotificationsAdapter } from './types';

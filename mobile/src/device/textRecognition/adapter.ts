@@ -1,4 +1,4 @@
-import { cornersOfBox } from '@periyol/shared/rules/pageLayout';
+import { cornersOfBox } from '@periyol/shared/rules/menu/pageLayout';
 import TextRecognition from '@react-native-ml-kit/text-recognition';
 import type { TextRecognitionAdapter } from './types';
 

@@ -1,6 +1,6 @@
 import { distanceKm, GOREME } from '@periyol/shared/rules/geo';
-import { hasRoom, removeStop } from '@periyol/shared/rules/routeEdits';
-import { MAX_STOPS_A_DAY } from '@periyol/shared/rules/routeLimits';
+import { hasRoom, removeStop } from '@periyol/shared/rules/planner/routeEdits';
+import { MAX_STOPS_A_DAY } from '@periyol/shared/rules/planner/routeLimits';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';

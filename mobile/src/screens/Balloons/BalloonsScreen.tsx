@@ -1,4 +1,4 @@
-import { OFFICIAL_FLAG_PAGE } from '@periyol/shared/rules/sectors';
+import { OFFICIAL_FLAG_PAGE } from '@periyol/shared/rules/balloons/sectors';
 import type { Picture } from '@periyol/shared/schemas/basics';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
-import { decidingPosting } from '@periyol/shared/rules/balloonFlag';
-import { bookedFlight } from '@periyol/shared/rules/flightMornings';
+import { decidingPosting } from '@periyol/shared/rules/balloons/balloonFlag';
+import { bookedFlight } from '@periyol/shared/rules/planner/flightMornings';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

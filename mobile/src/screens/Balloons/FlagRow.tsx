@@ -1,4 +1,4 @@
-import type { Flag } from '@periyol/shared/rules/sectors';
+import type { Flag } from '@periyol/shared/rules/balloons/sectors';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { FlagPill } from '../../components/FlagPill';

@@ -1,4 +1,4 @@
-import { comingMorning } from '@periyol/shared/rules/balloonFlag';
+import { comingMorning } from '@periyol/shared/rules/balloons/balloonFlag';
 import { addDays, type PlainDate } from '@periyol/shared/rules/plainDate';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,5 +1,5 @@
 import { istanbulTime } from '@periyol/shared/rules/istanbulTime';
-import { riskLevel } from '@periyol/shared/rules/outlook';
+import { riskLevel } from '@periyol/shared/rules/balloons/outlook';
 import type { PlainDate } from '@periyol/shared/rules/plainDate';
 import { sunTimes } from '@periyol/shared/rules/sun';
 import type { FlightOutlook } from '@periyol/shared/schemas/balloons';

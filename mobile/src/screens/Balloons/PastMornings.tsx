@@ -1,4 +1,4 @@
-import { commonFlag } from '@periyol/shared/rules/sectors';
+import { commonFlag } from '@periyol/shared/rules/balloons/sectors';
 import type { BalloonStatus } from '@periyol/shared/schemas/balloons';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

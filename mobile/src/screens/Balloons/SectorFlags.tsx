@@ -1,7 +1,12 @@
-import { decidingPosting, isBeforeFive, morningFlag, type Posting } from '@periyol/shared/rules/balloonFlag';
-import { morningHeadline } from '@periyol/shared/rules/flagHeadline';
+import {
+  decidingPosting,
+  isBeforeFive,
+  morningFlag,
+  type Posting,
+} from '@periyol/shared/rules/balloons/balloonFlag';
+import { morningHeadline } from '@periyol/shared/rules/balloons/flagHeadline';
 import { addDays } from '@periyol/shared/rules/plainDate';
-import { SECTOR_REGION_IDS, type Flag, type Sector } from '@periyol/shared/rules/sectors';
+import { SECTOR_REGION_IDS, type Flag, type Sector } from '@periyol/shared/rules/balloons/sectors';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FlagStatus } from '../../balloons/useFlagStatus';

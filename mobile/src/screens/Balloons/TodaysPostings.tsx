@@ -1,6 +1,6 @@
 import { istanbulDate } from '@periyol/shared/rules/istanbulTime';
-import { postingLog } from '@periyol/shared/rules/postingLog';
-import { SECTORS } from '@periyol/shared/rules/sectors';
+import { postingLog } from '@periyol/shared/rules/balloons/postingLog';
+import { SECTORS } from '@periyol/shared/rules/balloons/sectors';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FlagStatus } from '../../balloons/useFlagStatus';

@@ -1,4 +1,4 @@
-import { comingMorning } from '@periyol/shared/rules/balloonFlag';
+import { comingMorning } from '@periyol/shared/rules/balloons/balloonFlag';
 import { istanbulTime } from '@periyol/shared/rules/istanbulTime';
 import { MINUTE_MS } from '@periyol/shared/rules/plainDate';
 import { sunTimes } from '@periyol/shared/rules/sun';

@@ -1,4 +1,4 @@
-import { localize } from '@periyol/shared/rules/localize';
+import { localize } from '@periyol/shared/rules/guide/localize';
 import type { Offer } from '@periyol/shared/schemas/offer';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

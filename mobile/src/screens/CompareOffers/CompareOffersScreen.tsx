@@ -1,4 +1,4 @@
-import { localize, type Localized } from '@periyol/shared/rules/localize';
+import { localize, type Localized } from '@periyol/shared/rules/guide/localize';
 import type { Offer } from '@periyol/shared/schemas/offer';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

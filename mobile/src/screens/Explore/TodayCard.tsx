@@ -1,5 +1,5 @@
 import { istanbulDate } from '@periyol/shared/rules/istanbulTime';
-import { routeUnderway } from '@periyol/shared/rules/routeDates';
+import { routeUnderway } from '@periyol/shared/rules/planner/routeDates';
 import type { ReactNode } from 'react';
 import { useNow } from '../../hooks/useNow';
 import { Today } from '../../planner/Today';

@@ -1,4 +1,4 @@
-import type { ListedEntry } from '@periyol/shared/rules/guideListing';
+import type { ListedEntry } from '@periyol/shared/rules/guide/guideListing';
 
 export type ListName = keyof typeof LISTS;
 

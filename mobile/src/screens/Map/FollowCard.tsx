@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { daylightMinutesLeft } from '@periyol/shared/rules/daylight';
-import { lineLengthKm, pointsOf } from '@periyol/shared/rules/trailLine';
-import { kmToGo, minutesToGo, type TrailProgress } from '@periyol/shared/rules/trailProgress';
+import { daylightMinutesLeft } from '@periyol/shared/rules/map/daylight';
+import { lineLengthKm, pointsOf } from '@periyol/shared/rules/map/trailLine';
+import { kmToGo, minutesToGo, type TrailProgress } from '@periyol/shared/rules/map/trailProgress';
 import { Button } from '../../components/Button';
 import { Cluster } from '../../components/Cluster';
 import { Fact } from '../../components/Fact';

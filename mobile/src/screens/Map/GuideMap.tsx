@@ -1,8 +1,8 @@
 import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Point } from '@periyol/shared/rules/geo';
-import { metresPerPoint } from '@periyol/shared/rules/mercator';
-import { nearestTrail } from '@periyol/shared/rules/trailLine';
+import { metresPerPoint } from '@periyol/shared/rules/map/mercator';
+import { nearestTrail } from '@periyol/shared/rules/map/trailLine';
 import { LiveMap, type LiveMapHandle } from '../../components/map/LiveMap';
 import type { MapPin } from '../../components/map/scene';
 import { useGuide } from '../../guide/useGuide';

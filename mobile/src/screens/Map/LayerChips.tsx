@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { MAP_LAYERS, type MapLayer } from '@periyol/shared/rules/mapLayers';
+import { MAP_LAYERS, type MapLayer } from '@periyol/shared/rules/map/mapLayers';
 import { Chip, ChipGroup } from '../../components/Chip';
 import type { IconName } from '../../components/Icon';
 import { mapStore } from '../../stores/map';

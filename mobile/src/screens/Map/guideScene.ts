@@ -1,6 +1,6 @@
-import type { LocalGuide } from '@periyol/shared/rules/localize';
-import { shownKind, type MapLayer } from '@periyol/shared/rules/mapLayers';
-import { pointsOf } from '@periyol/shared/rules/trailLine';
+import type { LocalGuide } from '@periyol/shared/rules/guide/localize';
+import { shownKind, type MapLayer } from '@periyol/shared/rules/map/mapLayers';
+import { pointsOf } from '@periyol/shared/rules/map/trailLine';
 import type { PlaceKind } from '@periyol/shared/schemas/place';
 import type { IconName } from '../../components/Icon';
 import { lineEndPins, type MapLine, type MapPin, type Scene } from '../../components/map/scene';

@@ -1,6 +1,6 @@
 import { GOREME } from '@periyol/shared/rules/geo';
-import type { LocalGuide, Localized } from '@periyol/shared/rules/localize';
-import { pointsOf } from '@periyol/shared/rules/trailLine';
+import type { LocalGuide, Localized } from '@periyol/shared/rules/guide/localize';
+import { pointsOf } from '@periyol/shared/rules/map/trailLine';
 import type { Place, Region } from '@periyol/shared/schemas/place';
 import type { Trail, TrailLine } from '@periyol/shared/schemas/trail';
 import type { Terminal } from '@periyol/shared/schemas/transport';

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { readLiraAmount } from '@periyol/shared/rules/liraAmount';
+import { readLiraAmount } from '@periyol/shared/rules/menu/liraAmount';
 import { formatMoney } from '@periyol/shared/rules/money';
 import type { ScannedDish } from '@periyol/shared/schemas/translationJob';
 import type { ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import { correctPrice } from '@periyol/shared/rules/menuScan';
+import { correctPrice } from '@periyol/shared/rules/menu/menuScan';
 import type { ScannedDish, TranslationJob } from '@periyol/shared/schemas/translationJob';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

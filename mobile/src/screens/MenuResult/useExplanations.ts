@@ -1,6 +1,6 @@
-import type { Localized } from '@periyol/shared/rules/localize';
-import { createGlossaryMatcher, type GlossaryMatch } from '@periyol/shared/rules/matchGlossary';
-import { pendingTranslation, withReply, type PendingTranslation } from '@periyol/shared/rules/menuScan';
+import type { Localized } from '@periyol/shared/rules/guide/localize';
+import { createGlossaryMatcher, type GlossaryMatch } from '@periyol/shared/rules/menu/matchGlossary';
+import { pendingTranslation, withReply, type PendingTranslation } from '@periyol/shared/rules/menu/menuScan';
 import type { GlossaryEntry } from '@periyol/shared/schemas/food';
 import type { TranslationJob } from '@periyol/shared/schemas/translationJob';
 import { useEffect, useEffectEvent, useMemo } from 'react';

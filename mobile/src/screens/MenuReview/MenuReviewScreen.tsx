@@ -1,4 +1,4 @@
-import { readScan } from '@periyol/shared/rules/menuScan';
+import { readScan } from '@periyol/shared/rules/menu/menuScan';
 import { MAX_TRANSLATION_CHARACTERS } from '@periyol/shared/rules/toolLimits';
 import type { TranslationJob } from '@periyol/shared/schemas/translationJob';
 import { useState, type ReactNode } from 'react';

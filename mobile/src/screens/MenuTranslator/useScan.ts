@@ -1,4 +1,4 @@
-import { pairByPosition } from '@periyol/shared/rules/pairByPosition';
+import { pairByPosition } from '@periyol/shared/rules/menu/pairByPosition';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import type { PhotosAdapter } from '../../device/photos/types';

@@ -1,8 +1,8 @@
-import { bookedMinute } from '@periyol/shared/rules/daySchedule';
-import { addStop, fitStop } from '@periyol/shared/rules/fitStop';
-import { dateOfDay } from '@periyol/shared/rules/routeDates';
-import { changeStop } from '@periyol/shared/rules/routeEdits';
-import { MAX_NAME_LENGTH, VISIT_MINUTES } from '@periyol/shared/rules/routeLimits';
+import { bookedMinute } from '@periyol/shared/rules/planner/daySchedule';
+import { addStop, fitStop } from '@periyol/shared/rules/planner/fitStop';
+import { dateOfDay } from '@periyol/shared/rules/planner/routeDates';
+import { changeStop } from '@periyol/shared/rules/planner/routeEdits';
+import { MAX_NAME_LENGTH, VISIT_MINUTES } from '@periyol/shared/rules/planner/routeLimits';
 import type { Stop } from '@periyol/shared/schemas/route';
 import { useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';

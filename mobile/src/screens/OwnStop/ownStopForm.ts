@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { Point } from '@periyol/shared/rules/geo';
-import { NEW_STOP } from '@periyol/shared/rules/newRoute';
-import { parseVisitMinutes } from '@periyol/shared/rules/parseVisitMinutes';
+import { NEW_STOP } from '@periyol/shared/rules/planner/newRoute';
+import { parseVisitMinutes } from '@periyol/shared/rules/planner/parseVisitMinutes';
 import { stopSchema, type Stop } from '@periyol/shared/schemas/route';
 import * as z from 'zod/mini';
 import type { OwnStopKind } from '../../navigation/screens/planner';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { Localized } from '@periyol/shared/rules/localize';
+import type { Localized } from '@periyol/shared/rules/guide/localize';
 import type { Place } from '@periyol/shared/schemas/place';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import type { Localized } from '@periyol/shared/rules/localize';
+import type { Localized } from '@periyol/shared/rules/guide/localize';
 import type { Place } from '@periyol/shared/schemas/place';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

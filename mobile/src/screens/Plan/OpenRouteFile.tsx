@@ -1,6 +1,6 @@
-import { copyRoute } from '@periyol/shared/rules/newRoute';
-import { readRouteFile, type RouteFileFault } from '@periyol/shared/rules/routeFile';
-import { MAX_ROUTE_FILE_BYTES } from '@periyol/shared/rules/routeLimits';
+import { copyRoute } from '@periyol/shared/rules/planner/newRoute';
+import { readRouteFile, type RouteFileFault } from '@periyol/shared/rules/planner/routeFile';
+import { MAX_ROUTE_FILE_BYTES } from '@periyol/shared/rules/planner/routeLimits';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import type { Localized } from '@periyol/shared/rules/localize';
+import type { Localized } from '@periyol/shared/rules/guide/localize';
 import type { ReadyPlan } from '@periyol/shared/schemas/readyPlan';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';

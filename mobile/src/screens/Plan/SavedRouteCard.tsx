@@ -1,6 +1,6 @@
 import { istanbulDate } from '@periyol/shared/rules/istanbulTime';
 import { MINUTE_MS } from '@periyol/shared/rules/plainDate';
-import { routeTiming, type RouteTiming } from '@periyol/shared/rules/routeDates';
+import { routeTiming, type RouteTiming } from '@periyol/shared/rules/planner/routeDates';
 import type { Route } from '@periyol/shared/schemas/route';
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';

@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { emptyRoute } from '@periyol/shared/rules/newRoute';
-import { allStops } from '@periyol/shared/rules/routeEdits';
-import { MAX_NAME_LENGTH } from '@periyol/shared/rules/routeLimits';
+import { emptyRoute } from '@periyol/shared/rules/planner/newRoute';
+import { allStops } from '@periyol/shared/rules/planner/routeEdits';
+import { MAX_NAME_LENGTH } from '@periyol/shared/rules/planner/routeLimits';
 import { routeSchema } from '@periyol/shared/schemas/route';
 import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';

@@ -1,6 +1,6 @@
-import type { Leg, TimedVisit } from '@periyol/shared/rules/daySchedule';
+import type { Leg, TimedVisit } from '@periyol/shared/rules/planner/daySchedule';
 import { writingDirection } from '@periyol/shared/rules/languages';
-import { putStop, removeStop, reorderDay } from '@periyol/shared/rules/routeEdits';
+import { putStop, removeStop, reorderDay } from '@periyol/shared/rules/planner/routeEdits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

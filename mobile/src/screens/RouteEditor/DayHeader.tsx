@@ -1,5 +1,5 @@
-import { addDay } from '@periyol/shared/rules/routeEdits';
-import { MAX_DAYS } from '@periyol/shared/rules/routeLimits';
+import { addDay } from '@periyol/shared/rules/planner/routeEdits';
+import { MAX_DAYS } from '@periyol/shared/rules/planner/routeLimits';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

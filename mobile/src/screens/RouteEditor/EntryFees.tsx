@@ -1,5 +1,5 @@
 import { formatMoney } from '@periyol/shared/rules/money';
-import { routeFees } from '@periyol/shared/rules/routeFees';
+import { routeFees } from '@periyol/shared/rules/planner/routeFees';
 import type { Route } from '@periyol/shared/schemas/route';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';

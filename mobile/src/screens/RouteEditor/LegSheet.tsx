@@ -1,6 +1,6 @@
-import type { Leg } from '@periyol/shared/rules/daySchedule';
-import { setLegMode } from '@periyol/shared/rules/routeEdits';
-import { findRides } from '@periyol/shared/rules/transitService';
+import type { Leg } from '@periyol/shared/rules/planner/daySchedule';
+import { setLegMode } from '@periyol/shared/rules/planner/routeEdits';
+import { findRides } from '@periyol/shared/rules/planner/transitService';
 import { estimateTravelMinutes, TRAVEL_MODES, type TravelMode } from '@periyol/shared/rules/travelTime';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

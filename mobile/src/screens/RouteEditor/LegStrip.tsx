@@ -1,5 +1,5 @@
-import type { Leg } from '@periyol/shared/rules/daySchedule';
-import { findRides } from '@periyol/shared/rules/transitService';
+import type { Leg } from '@periyol/shared/rules/planner/daySchedule';
+import { findRides } from '@periyol/shared/rules/planner/transitService';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

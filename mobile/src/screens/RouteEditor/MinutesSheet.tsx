@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { TimedVisit } from '@periyol/shared/rules/daySchedule';
-import { parseVisitMinutes } from '@periyol/shared/rules/parseVisitMinutes';
-import { changeStop } from '@periyol/shared/rules/routeEdits';
-import { VISIT_MINUTES } from '@periyol/shared/rules/routeLimits';
+import type { TimedVisit } from '@periyol/shared/rules/planner/daySchedule';
+import { parseVisitMinutes } from '@periyol/shared/rules/planner/parseVisitMinutes';
+import { changeStop } from '@periyol/shared/rules/planner/routeEdits';
+import { VISIT_MINUTES } from '@periyol/shared/rules/planner/routeLimits';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

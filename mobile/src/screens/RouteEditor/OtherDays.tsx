@@ -1,4 +1,4 @@
-import { dateOfDay } from '@periyol/shared/rules/routeDates';
+import { dateOfDay } from '@periyol/shared/rules/planner/routeDates';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { ChipGroup } from '../../components/Chip';

@@ -1,5 +1,5 @@
 import { formatMoney } from '@periyol/shared/rules/money';
-import type { PassVerdict } from '@periyol/shared/rules/routeFees';
+import type { PassVerdict } from '@periyol/shared/rules/planner/routeFees';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';

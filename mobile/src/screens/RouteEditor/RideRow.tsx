@@ -1,4 +1,4 @@
-import type { Ride } from '@periyol/shared/rules/transitService';
+import type { Ride } from '@periyol/shared/rules/planner/transitService';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { swapDays } from '@periyol/shared/rules/fitStop';
+import { swapDays } from '@periyol/shared/rules/planner/fitStop';
 import {
   addDay,
   allStops,
@@ -6,7 +6,7 @@ import {
   removeDay,
   reorderDay,
   setStartTime,
-} from '@periyol/shared/rules/routeEdits';
+} from '@periyol/shared/rules/planner/routeEdits';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,7 +1,7 @@
-import { writeCalendar } from '@periyol/shared/rules/routeCalendar';
-import { allStops } from '@periyol/shared/rules/routeEdits';
-import { routeFileName, writeRouteFile } from '@periyol/shared/rules/routeFile';
-import { sharedLink } from '@periyol/shared/rules/visits';
+import { writeCalendar } from '@periyol/shared/rules/planner/routeCalendar';
+import { allStops } from '@periyol/shared/rules/planner/routeEdits';
+import { routeFileName, writeRouteFile } from '@periyol/shared/rules/planner/routeFile';
+import { sharedLink } from '@periyol/shared/rules/planner/visits';
 import type { Route } from '@periyol/shared/schemas/route';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

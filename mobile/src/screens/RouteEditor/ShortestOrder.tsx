@@ -1,5 +1,5 @@
-import { proposeOrder, type OrderProposal } from '@periyol/shared/rules/dayOrder';
-import { reorderDay } from '@periyol/shared/rules/routeEdits';
+import { proposeOrder, type OrderProposal } from '@periyol/shared/rules/planner/dayOrder';
+import { reorderDay } from '@periyol/shared/rules/planner/routeEdits';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,4 +1,4 @@
-import type { TimedVisit } from '@periyol/shared/rules/daySchedule';
+import type { TimedVisit } from '@periyol/shared/rules/planner/daySchedule';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

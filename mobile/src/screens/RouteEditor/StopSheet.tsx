@@ -1,6 +1,6 @@
-import type { TimedVisit } from '@periyol/shared/rules/daySchedule';
-import { fitStop } from '@periyol/shared/rules/fitStop';
-import { changeStop, hasRoom, putStop } from '@periyol/shared/rules/routeEdits';
+import type { TimedVisit } from '@periyol/shared/rules/planner/daySchedule';
+import { fitStop } from '@periyol/shared/rules/planner/fitStop';
+import { changeStop, hasRoom, putStop } from '@periyol/shared/rules/planner/routeEdits';
 import type { Stop } from '@periyol/shared/schemas/route';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';

@@ -1,4 +1,4 @@
-import type { DaySchedule } from '@periyol/shared/rules/daySchedule';
+import type { DaySchedule } from '@periyol/shared/rules/planner/daySchedule';
 import type { Route } from '@periyol/shared/schemas/route';
 import type { RouteChange } from '../../planner/useRoutes';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { isInGuideArea } from '@periyol/shared/rules/geo';
-import { formatDegrees } from '@periyol/shared/rules/mapLinks';
-import type { Fix } from '@periyol/shared/rules/positionFix';
+import { formatDegrees } from '@periyol/shared/rules/map/mapLinks';
+import type { Fix } from '@periyol/shared/rules/map/positionFix';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Fix } from '@periyol/shared/rules/positionFix';
-import { nearestTrail } from '@periyol/shared/rules/trailLine';
+import type { Fix } from '@periyol/shared/rules/map/positionFix';
+import { nearestTrail } from '@periyol/shared/rules/map/trailLine';
 import { Text } from '../../components/Text';
 import { useGuide } from '../../guide/useGuide';
 import { useFormat } from '../../i18n/useFormat';

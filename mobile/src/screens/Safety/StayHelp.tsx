@@ -1,4 +1,4 @@
-import { lostMessageForStay } from '@periyol/shared/rules/stayMessage';
+import { lostMessageForStay } from '@periyol/shared/rules/planner/stayMessage';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,7 +1,7 @@
 import { compassPoint, distanceKm, isInGuideArea, nearestTo } from '@periyol/shared/rules/geo';
 import { istanbulTime } from '@periyol/shared/rules/istanbulTime';
-import { formatDegrees, pinLink } from '@periyol/shared/rules/mapLinks';
-import { isStaleFix, type Fix } from '@periyol/shared/rules/positionFix';
+import { formatDegrees, pinLink } from '@periyol/shared/rules/map/mapLinks';
+import { isStaleFix, type Fix } from '@periyol/shared/rules/map/positionFix';
 import { useTranslation } from 'react-i18next';
 import { useGuide } from '../../guide/useGuide';
 import { useFormat } from '../../i18n/useFormat';

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { addDays } from '@periyol/shared/rules/plainDate';
-import { MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH } from '@periyol/shared/rules/routeLimits';
+import { MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH } from '@periyol/shared/rules/planner/routeLimits';
 import { staySchema, type Stay } from '@periyol/shared/schemas/route';
 import type { ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';

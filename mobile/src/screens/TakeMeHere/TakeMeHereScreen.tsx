@@ -1,6 +1,6 @@
 import { nearestTo, type Point } from '@periyol/shared/rules/geo';
-import type { LocalGuide } from '@periyol/shared/rules/localize';
-import { formatPoint } from '@periyol/shared/rules/mapLinks';
+import type { LocalGuide } from '@periyol/shared/rules/guide/localize';
+import { formatPoint } from '@periyol/shared/rules/map/mapLinks';
 import type { Stay } from '@periyol/shared/schemas/route';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

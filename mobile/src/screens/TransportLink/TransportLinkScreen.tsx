@@ -1,4 +1,4 @@
-import { transportLinkName } from '@periyol/shared/rules/guideListing';
+import { transportLinkName } from '@periyol/shared/rules/guide/guideListing';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';

@@ -1,5 +1,5 @@
 import { istanbulDate } from '@periyol/shared/rules/istanbulTime';
-import { skyOf } from '@periyol/shared/rules/sky';
+import { skyOf } from '@periyol/shared/rules/balloons/sky';
 import { sunTimes } from '@periyol/shared/rules/sun';
 import type { Weather } from '@periyol/shared/schemas/weather';
 import type { ReactNode } from 'react';

@@ -1,5 +1,5 @@
 import { addDays, type PlainDate } from '@periyol/shared/rules/plainDate';
-import { skyOf } from '@periyol/shared/rules/sky';
+import { skyOf } from '@periyol/shared/rules/balloons/sky';
 import type { Weather } from '@periyol/shared/schemas/weather';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import type { Sky } from '@periyol/shared/rules/sky';
+import type { Sky } from '@periyol/shared/rules/balloons/sky';
 import type { ReactNode } from 'react';
 import { Icon, type IconName } from '../../components/Icon';
 

@@ -1,8 +1,8 @@
 // The core rules in one place. The phone imports each from its own file, so that its first screen loads none it can do without.
-export { morningFlag } from './balloonFlag';
+export { morningFlag } from './balloons/balloonFlag';
 export { foldForSearch } from './foldForSearch';
-export { rateOutlook } from './outlook';
-export { parseMenu } from './parseMenu';
-export { parseVisitMinutes } from './parseVisitMinutes';
-export { shortestOrder } from './shortestOrder';
+export { rateOutlook } from './balloons/outlook';
+export { parseMenu } from './menu/parseMenu';
+export { parseVisitMinutes } from './planner/parseVisitMinutes';
+export { shortestOrder } from './planner/shortestOrder';
 export { estimateTravelMinutes } from './travelTime';

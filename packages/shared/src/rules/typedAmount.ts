@@ -1,5 +1,5 @@
 import { toAsciiDigits } from './digits';
-import { readLiraAmount } from './liraAmount';
+import { readLiraAmount } from './menu/liraAmount';
 
 /** An amount as it is typed, half-finished ("12," or ".5") included. "4.628" is thousands, except in dinars. */
 export function readTypedAmount(text: string, currency: string): number | null {

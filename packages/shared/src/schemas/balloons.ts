@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
-import { OUTLOOK_WARNINGS } from '../rules/outlook';
-import { FLAGS, FLAG_COLOURS, SECTORS } from '../rules/sectors';
+import { OUTLOOK_WARNINGS } from '../rules/balloons/outlook';
+import { FLAGS, FLAG_COLOURS, SECTORS } from '../rules/balloons/sectors';
 import { clockTimeSchema, plainDateSchema } from './basics';
 
 const instantSchema = z.iso.datetime();

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { GUIDE_AREA } from '../rules/geo';
 import { LANGUAGES, type Language } from '../rules/languages';
-import { VISIT_MINUTES } from '../rules/routeLimits';
+import { VISIT_MINUTES } from '../rules/planner/routeLimits';
 
 export const languageSchema = z.enum(LANGUAGES);
 export const installIdSchema = z.uuid();

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { findBrokenReferences } from '../rules/guideReferences';
+import { findBrokenReferences } from '../rules/guide/guideReferences';
 import { adviceSchema, tourGuideSchema } from './advice';
 import { foodSchema, glossaryEntrySchema } from './food';
 import { dietCardSchema, phraseSchema } from './phrase';

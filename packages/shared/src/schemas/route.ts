@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { toAsciiDigits } from '../rules/digits';
-import { MAX_ADDRESS_LENGTH, MAX_DAYS, MAX_NAME_LENGTH, MAX_STOPS_A_DAY } from '../rules/routeLimits';
+import { MAX_ADDRESS_LENGTH, MAX_DAYS, MAX_NAME_LENGTH, MAX_STOPS_A_DAY } from '../rules/planner/routeLimits';
 import {
   clockTimeSchema,
   latitudeSchema,

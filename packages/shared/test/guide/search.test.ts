@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { foldForSearch } from '../../src/rules/foldForSearch';
-import { createSearch } from '../../src/rules/guideSearch';
+import { createSearch } from '../../src/rules/guide/guideSearch';
 
 const entries = ['Göreme Panorama', 'Göreme', 'Ihlara', 'Kaymaklı', 'Çavuşin', 'Rose Valley'].map((name) => ({
   collection: 'places',

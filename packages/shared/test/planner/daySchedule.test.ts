@@ -1,9 +1,9 @@
 import { describe, expect, it, vi } from 'vitest';
-import { clockTime } from '../../src/rules/dayClock';
-import { scheduleDay, type DaySchedule } from '../../src/rules/daySchedule';
-import { trailStop } from '../../src/rules/newRoute';
-import { admissionAt } from '../../src/rules/openOnArrival';
-import { setLegMode, setStartTime } from '../../src/rules/routeEdits';
+import { clockTime } from '../../src/rules/planner/dayClock';
+import { scheduleDay, type DaySchedule } from '../../src/rules/planner/daySchedule';
+import { trailStop } from '../../src/rules/planner/newRoute';
+import { admissionAt } from '../../src/rules/planner/openOnArrival';
+import { setLegMode, setStartTime } from '../../src/rules/planner/routeEdits';
 import {
   at,
   booking,

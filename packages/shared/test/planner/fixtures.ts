@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
-import { clockTime } from '../../src/rules/dayClock';
-import type { Planning } from '../../src/rules/daySchedule';
-import type { Localized } from '../../src/rules/localize';
-import { EMPTY_DAY, emptyRoute, NEW_STOP, placeStop } from '../../src/rules/newRoute';
+import { clockTime } from '../../src/rules/planner/dayClock';
+import type { Planning } from '../../src/rules/planner/daySchedule';
+import type { Localized } from '../../src/rules/guide/localize';
+import { EMPTY_DAY, emptyRoute, NEW_STOP, placeStop } from '../../src/rules/planner/newRoute';
 import { TRAVEL_MODES } from '../../src/rules/travelTime';
 import type { OpeningPeriod, Place } from '../../src/schemas/place';
 import type { Booking, Route, Stay, Stop } from '../../src/schemas/route';

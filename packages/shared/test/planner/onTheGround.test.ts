@@ -1,11 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { scheduleDay } from '../../src/rules/daySchedule';
-import { bookedFlight, moveFlight } from '../../src/rules/flightMornings';
-import type { Localized } from '../../src/rules/localize';
-import { nextVisit } from '../../src/rules/nextVisit';
-import { routeFees } from '../../src/rules/routeFees';
-import { lostMessageForStay } from '../../src/rules/stayMessage';
-import { findRides } from '../../src/rules/transitService';
+import { scheduleDay } from '../../src/rules/planner/daySchedule';
+import { bookedFlight, moveFlight } from '../../src/rules/planner/flightMornings';
+import type { Localized } from '../../src/rules/guide/localize';
+import { nextVisit } from '../../src/rules/planner/nextVisit';
+import { routeFees } from '../../src/rules/planner/routeFees';
+import { lostMessageForStay } from '../../src/rules/planner/stayMessage';
+import { findRides } from '../../src/rules/planner/transitService';
 import type { Fee } from '../../src/schemas/place';
 import type { TransportLink } from '../../src/schemas/transport';
 import {

@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { proposeOrder } from '../../src/rules/dayOrder';
-import { scheduleDay } from '../../src/rules/daySchedule';
-import { addStop, fitStop, swapDays } from '../../src/rules/fitStop';
-import { routeFromPlan } from '../../src/rules/newRoute';
-import { dateOfDay, routeTiming } from '../../src/rules/routeDates';
+import { proposeOrder } from '../../src/rules/planner/dayOrder';
+import { scheduleDay } from '../../src/rules/planner/daySchedule';
+import { addStop, fitStop, swapDays } from '../../src/rules/planner/fitStop';
+import { routeFromPlan } from '../../src/rules/planner/newRoute';
+import { dateOfDay, routeTiming } from '../../src/rules/planner/routeDates';
 import {
   addDay,
   allStops,
@@ -15,7 +15,7 @@ import {
   removeStop,
   reorderDay,
   setLegMode,
-} from '../../src/rules/routeEdits';
+} from '../../src/rules/planner/routeEdits';
 import { routeSchema, type Route } from '../../src/schemas/route';
 import {
   anyStop,

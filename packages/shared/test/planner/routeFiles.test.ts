@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { scheduleRoute } from '../../src/rules/daySchedule';
-import { copyRoute } from '../../src/rules/newRoute';
-import { writeCalendar } from '../../src/rules/routeCalendar';
-import { allStops } from '../../src/rules/routeEdits';
-import { readRouteFile, routeFileName, writeRouteFile } from '../../src/rules/routeFile';
+import { scheduleRoute } from '../../src/rules/planner/daySchedule';
+import { copyRoute } from '../../src/rules/planner/newRoute';
+import { writeCalendar } from '../../src/rules/planner/routeCalendar';
+import { allStops } from '../../src/rules/planner/routeEdits';
+import { readRouteFile, routeFileName, writeRouteFile } from '../../src/rules/planner/routeFile';
 import { anyStop, at, booking, hotel, pin, planning, routeOf, SEEDED, stamps } from './fixtures';
 
 describe('a route file', () => {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { parsePoint } from '../../src/rules/parsePoint';
-import { parseVisitMinutes } from '../../src/rules/parseVisitMinutes';
+import { parsePoint } from '../../src/rules/planner/parsePoint';
+import { parseVisitMinutes } from '../../src/rules/planner/parseVisitMinutes';
 import { ownNameSchema, phoneSchema, staySchema } from '../../src/schemas/route';
 import { hotel, SEEDED } from './fixtures';
 

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { proposeOrder } from '../../src/rules/dayOrder';
-import { bookedMinute, scheduleDay, type DaySchedule } from '../../src/rules/daySchedule';
-import { improveOrder } from '../../src/rules/improveOrder';
-import { shortestOrder } from '../../src/rules/shortestOrder';
+import { proposeOrder } from '../../src/rules/planner/dayOrder';
+import { bookedMinute, scheduleDay, type DaySchedule } from '../../src/rules/planner/daySchedule';
+import { improveOrder } from '../../src/rules/planner/improveOrder';
+import { shortestOrder } from '../../src/rules/planner/shortestOrder';
 import type { Stop } from '../../src/schemas/route';
 import {
   anyPin,

@@ -1,4 +1,4 @@
-import { TILE_ZOOMS } from '@periyol/shared/rules/tileIndex';
+import { TILE_ZOOMS } from '@periyol/shared/rules/map/tileIndex';
 import type { LayerName } from '../features';
 import type { Palette } from './palettes';
 import type { Attributes, Pass } from './pass';

@@ -1,4 +1,4 @@
-import type { TileTheme } from '@periyol/shared/rules/tileIndex';
+import type { TileTheme } from '@periyol/shared/rules/map/tileIndex';
 import { PALETTES, type Palette } from './palettes';
 
 /** Colours, each with the number of shades between it and the ground that keep its edges smooth. */

@@ -1,4 +1,4 @@
-import { EXACT_PINS_ZOOM, townNameDrop } from '@periyol/shared/rules/mapLettering';
+import { EXACT_PINS_ZOOM, townNameDrop } from '@periyol/shared/rules/map/mapLettering';
 import type { LayerName } from '../features';
 import type { Palette } from './palettes';
 import type { Attributes, Pass } from './pass';

@@ -1,5 +1,5 @@
-import { MAP_COLOURS } from '@periyol/shared/rules/mapColours';
-import type { TileTheme } from '@periyol/shared/rules/tileIndex';
+import { MAP_COLOURS } from '@periyol/shared/rules/map/mapColours';
+import type { TileTheme } from '@periyol/shared/rules/map/tileIndex';
 
 // Tuff and straw. Saturated orange and blue are left to the app's pins, trails and position.
 const light = {

@@ -1,5 +1,5 @@
 import xmlbuilder from 'xmlbuilder';
-import type { TileTheme } from '@periyol/shared/rules/tileIndex';
+import type { TileTheme } from '@periyol/shared/rules/map/tileIndex';
 import { roleName } from '../features';
 import { groundPasses } from './groundPasses';
 import { labelPasses } from './labelPasses';
