@@ -63,7 +63,7 @@ for (const colorScheme of ['light', 'dark']) {
         .filter({ visible: true })
         .evaluateAll((targets) =>
           targets
-            .filter((target) => Math.min(target.offsetWidth, target.offsetHeight) < 44)
+            .filter((target) => target.isConnected && Math.min(target.offsetWidth, target.offsetHeight) < 44)
             .map((target) => target.ariaLabel ?? target.innerText),
         );
       expect.soft(small, `small targets in ${screen}`).toEqual([]);

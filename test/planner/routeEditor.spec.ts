@@ -164,3 +164,14 @@ test('a trail and a break join a day, and a late start warns of the dark', async
   await expect(shown(page, 'This walk ends after dark')).toBeVisible();
   await app.screenshot('states/route-after-dark');
 });
+
+test('one drag after another lands where it is dropped in a scrolled list', async ({ app, page }) => {
+  const names = ['A', 'B', 'C', 'D', 'E', 'F'];
+  await startWith({ app, page }, routeOf([names.map((name, index) => pin(name, 38.64 + index / 100))]));
+  await expectStops(page, names);
+
+  await dragToTop(page, 'B');
+  await expectStops(page, [...'BACDEF']);
+  await dragToTop(page, 'C');
+  await expectStops(page, [...'CBADEF']);
+});

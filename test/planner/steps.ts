@@ -59,6 +59,12 @@ async function pointerOf(page, device) {
 
 async function slide(page, device, grip, offsetFrom, whenHeld?) {
   await grip.hover();
+  // Hovering may leave it at the very top, with the rows above out of reach.
+  await grip.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  // In a browser the list takes in new rows at the next idle moment, which a busy machine puts off.
+  await page.evaluate(
+    () => new Promise((resolve) => requestIdleCallback(() => requestIdleCallback(resolve))),
+  );
   const box = await grip.boundingBox();
   const from = { x: box.x + box.width - 20, y: box.y + 20 };
   const { dx = 0, dy = 0 } = await offsetFrom(from);

@@ -78,11 +78,8 @@ test('a whole trip, offline but for the flag: stay, plan, flight, a red, new day
     await choose(page, 'Day 2');
     await expect(stop(page, 'Ihlara Valley')).toBeVisible();
     await expect(stop(page, 'Balloon flight')).toBeHidden();
-    // In a browser, the list can lose a drag that begins just after its rows were replaced.
-    await expect(async () => {
-      await dragToTop(page, 'Ihlara Valley');
-      await expect(stops(page).first()).toHaveAccessibleName('Ihlara Valley', { timeout: 3000 });
-    }).toPass({ timeout: 60_000 });
+    await dragToTop(page, 'Ihlara Valley');
+    await expect(stops(page).first()).toHaveAccessibleName('Ihlara Valley');
     const dragged = await stopNames(page);
 
     for (const shouldUndo of [true, false]) {

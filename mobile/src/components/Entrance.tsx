@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { Animated, type StyleProp, type ViewStyle } from 'react-native';
-import { MOTION } from '../theme/tokens';
+import { EASE_OUT, MOTION } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 
 const STAGGER_MS = 40;
@@ -20,7 +20,13 @@ export function Entrance({ order = 0, style, children }: Props): ReactNode {
   const [delay] = useState(Math.min(order, MAX_STAGGERED) * STAGGER_MS);
   useEffect(() => {
     if (reducedMotion) return shown.setValue(1);
-    const animation = Animated.timing(shown, { toValue: 1, duration: 520, delay, ...MOTION });
+    const animation = Animated.timing(shown, {
+      toValue: 1,
+      duration: 520,
+      delay,
+      easing: EASE_OUT,
+      ...MOTION,
+    });
     animation.start();
     return () => animation.stop();
   }, [shown, delay, reducedMotion]);

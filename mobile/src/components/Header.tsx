@@ -1,8 +1,9 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsCramped } from '../hooks/useIsCramped';
 import { RADIUS, TARGET } from '../theme/tokens';
 import { themedStyles } from '../theme/useTheme';
 import { Icon } from './Icon';
@@ -19,8 +20,7 @@ export function Header({ title }: { title: string }): ReactNode {
   const { name } = useRoute();
   const insets = useSafeAreaInsets();
   const isTab = navigation.getState()?.type === 'tab';
-  const { width, fontScale } = useWindowDimensions();
-  const hasRoomForLabel = isTab || width / Math.min(fontScale, MAX_TEXT_SCALE) >= 360;
+  const hasRoomForLabel = !useIsCramped() || isTab;
   return (
     <View style={[styles.bar, { paddingTop: insets.top + 7 }]}>
       {!isTab && (

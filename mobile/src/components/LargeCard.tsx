@@ -1,14 +1,13 @@
 import type { Picture } from '@periyol/shared/schemas/basics';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
+import { useIsCramped } from '../hooks/useIsCramped';
 import type { ColorName, Pastel } from '../theme/palettes';
 import { RADIUS, SHADOW } from '../theme/tokens';
 import { themedStyles, useTheme } from '../theme/useTheme';
 import { Tap } from './Tap';
 import { Text } from './Text';
 import { TiltedCover } from './TiltedCover';
-
-const NARROW_PHONE = 360;
 
 interface Props {
   title: string;
@@ -34,7 +33,7 @@ export function LargeCard({
 }: Props): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
-  const side = useWindowDimensions().width < NARROW_PHONE ? 92 : 132;
+  const side = useIsCramped() ? 92 : 132;
   return (
     <View style={[styles.card, { backgroundColor: colors[pastel] }]}>
       <TiltedCover picture={picture} side={side} degrees={14} />

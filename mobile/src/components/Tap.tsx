@@ -24,7 +24,7 @@ export function Tap({ style, depth = 0.03, onPressIn, onPressOut, ...rest }: Tap
       toValue,
       damping: 18,
       stiffness: 320,
-      useNativeDriver: MOTION.useNativeDriver,
+      ...MOTION,
     }).start();
   };
   const fromOne = pressed?.interpolate({

@@ -11,6 +11,7 @@ import { Text } from './Text';
 import { TiltedCover } from './TiltedCover';
 
 const PADDING = 14;
+const ROOM_BESIDE_COVER = 125;
 const LETTER_WIDTH_EM = 0.57;
 
 /** Smaller type for a long German or Russian word, which would otherwise be broken in the middle. */
@@ -45,7 +46,11 @@ export function Tile({ title, caption, pastel, icon, picture, style, ...rest }: 
         {title}
       </Text>
       {caption !== undefined && (
-        <Text variant="small" color="secondary" style={picture && styles.besideCover}>
+        <Text
+          variant="small"
+          color="secondary"
+          style={picture && (room < ROOM_BESIDE_COVER ? styles.aboveCover : styles.besideCover)}
+        >
           {caption}
         </Text>
       )}
@@ -64,5 +69,6 @@ const styles = StyleSheet.create({
     boxShadow: SHADOW.pastel,
   },
   pictured: { minHeight: 122, paddingBottom: 8 },
+  aboveCover: { marginBottom: 60 },
   besideCover: { marginEnd: 56, minHeight: 60 },
 });

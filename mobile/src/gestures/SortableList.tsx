@@ -93,6 +93,7 @@ export function SortableList({
         activationDistance={10}
         animationConfig={DROP_SPRING}
         keyboardShouldPersistTaps="handled"
+        style={Platform.OS === 'web' && styles.unpositioned}
         containerStyle={styles.fill}
         onDragBegin={onLift}
         onDragEnd={({ data, from, to }) => from !== to && onReorder(data)}
@@ -112,4 +113,8 @@ export function SortableList({
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // Otherwise a browser measures rows less the distance scrolled, and a drag lands in the wrong place.
+  unpositioned: { position: 'static', transform: 'none' },
+});

@@ -37,7 +37,10 @@ export const SHADOW = {
   floating: '0 2px 6px rgba(0, 0, 0, 0.16)',
 } as const;
 
+export const EASE_OUT = Easing.bezier(0.22, 1, 0.36, 1);
+
 export const MOTION = {
-  easing: Easing.bezier(0.22, 1, 0.36, 1),
   useNativeDriver: Platform.OS !== 'web',
+  // The sortable list resets itself once interactions end, which would cancel a drag begun meanwhile.
+  isInteraction: false,
 } as const;

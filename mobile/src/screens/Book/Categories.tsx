@@ -2,7 +2,7 @@ import type { OfferChoice } from '@periyol/shared/rules/chooseOffers';
 import { tourCategorySchema } from '@periyol/shared/schemas/advice';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { Grid } from '../../components/Grid';
 import { Heading } from '../../components/Heading';
@@ -10,6 +10,8 @@ import { Tile } from '../../components/Tile';
 import { useGuide } from '../../guide/useGuide';
 import { pastelOf } from '../../theme/palettes';
 import { useStyles } from './styles';
+
+const LINE_TILE_WIDTH = 168;
 
 type Category = OfferChoice['category'];
 
@@ -44,6 +46,7 @@ export function Categories({
 }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const tiles = useGuide().tours.map(({ id, picture, typicalPrices }) => (
     <Tile
       key={id}
@@ -52,7 +55,7 @@ export function Categories({
       pastel={pastelOf(id)}
       picture={picture}
       onPress={() => onChoose(id)}
-      style={inOneLine && styles.lineTile}
+      style={inOneLine && [styles.lineTile, { width: LINE_TILE_WIDTH * fontScale }]}
     />
   ));
   return (

@@ -8,7 +8,7 @@ export const useStyles = themedStyles(() => ({
   grow: { flex: 1 },
   line: { marginHorizontal: -GUTTER },
   lineContent: { gap: 10, paddingHorizontal: GUTTER },
-  lineTile: { width: 156, boxShadow: 'none' },
+  lineTile: { boxShadow: 'none' },
   picture: { borderRadius: RADIUS.banner, overflow: 'hidden' },
   offer: { gap: 10, padding: 16, borderRadius: RADIUS.banner, overflow: 'hidden', boxShadow: SHADOW.pastel },
   offerHead: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: 10 },
