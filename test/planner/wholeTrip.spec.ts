@@ -3,7 +3,7 @@ import { hotel } from '../../packages/shared/test/planner/fixtures';
 import { expect, test } from '../support';
 import {
   choose,
-  dragToTop,
+  stopOption,
   expectStops,
   lastHandover,
   pick,
@@ -78,7 +78,7 @@ test('a whole trip, offline but for the flag: stay, plan, flight, a red, new day
     await choose(page, 'Day 2');
     await expect(stop(page, 'Ihlara Valley')).toBeVisible();
     await expect(stop(page, 'Balloon flight')).toBeHidden();
-    await dragToTop(page, 'Ihlara Valley');
+    await stopOption(page, 'Ihlara Valley', 'Move up');
     await expect(stops(page).first()).toHaveAccessibleName('Ihlara Valley');
     const dragged = await stopNames(page);
 
