@@ -3,7 +3,7 @@ import { hotel } from '../../packages/shared/test/planner/fixtures';
 import { expect, test } from '../support';
 import {
   choose,
-  stopOption,
+  dragToTop,
   expectStops,
   lastHandover,
   pick,
@@ -78,7 +78,9 @@ test('a whole trip, offline but for the flag: stay, plan, flight, a red, new day
     await choose(page, 'Day 2');
     await expect(stop(page, 'Ihlara Valley')).toBeVisible();
     await expect(stop(page, 'Balloon flight')).toBeHidden();
-    await stopOption(page, 'Ihlara Valley', 'Move up');
+    // Tall enough to hold both ends of the drag, so that the drop does not depend on auto-scroll's pace.
+    await page.setViewportSize({ width: 390, height: 1800 });
+    await dragToTop(page, 'Ihlara Valley');
     await expect(stops(page).first()).toHaveAccessibleName('Ihlara Valley');
     const dragged = await stopNames(page);
 
