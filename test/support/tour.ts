@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { LANGUAGE_NAMES, type Language } from '@periyol/shared/rules/languages';
 import { wordsOf } from './words';
 
@@ -10,17 +10,23 @@ export const TOUR_START = {
 } as const;
 
 /** Walks from First run through every screen by real taps, and calls `visit` on each. */
-export async function tour(page: Page, language: Language, visit: (screen: string) => Promise<unknown>) {
+export async function tour(
+  page: Page,
+  language: Language,
+  visit: (screen: string) => Promise<unknown>,
+  press = (target: Locator) => target.click(),
+) {
   const { t, guide } = wordsOf(language);
   const tap = (name = '', role: 'button' | 'radio' | 'tab' | 'checkbox' = 'button') =>
-    page.getByRole(role, { name }).first().click();
-  const tapExactly = (name: string) => page.getByRole('button', { name, exact: true }).last().click();
+    press(page.getByRole(role, { name }).first());
+  const tapExactly = (name: string) => press(page.getByRole('button', { name, exact: true }).last());
   const tapTile = (title = '') =>
-    page
-      .getByRole('button')
-      .filter({ has: page.getByText(title, { exact: true }) })
-      .first()
-      .click();
+    press(
+      page
+        .getByRole('button')
+        .filter({ has: page.getByText(title, { exact: true }) })
+        .first(),
+    );
   const back = () => tapExactly(t('common.back'));
   const arrive = async (screen: string, heading = '') => {
     await page.getByRole('heading', { name: heading }).first().waitFor();
