@@ -1,5 +1,4 @@
 import { useDeferredValue, useReducer, useState, type ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Mirrored } from './components/Mirrored';
@@ -22,26 +21,24 @@ function Shell({ started }: { started: Promise<void> }): ReactNode {
   const firstRunDone = useSetting('firstRunDone');
   // Deferred, so that the old language stays on screen while the new one loads.
   const language = useDeferredValue(useSetting('lang'));
-  const translator = useLoaded(translatorFor(language));
+  useLoaded(translatorFor(language));
   return (
-    <I18nextProvider i18n={translator}>
-      <LanguageContext value={language}>
-        <ThemeProvider>
-          <Mirrored style={styles.fill}>
-            <Boundary
-              failed={(retry) => (
-                <ScrollView contentContainerStyle={styles.crash}>
-                  <CrashNotice retry={retry} />
-                </ScrollView>
-              )}
-            >
-              {firstRunDone ? <Navigation /> : <FirstRunScreen />}
-            </Boundary>
-            <ToastHost />
-          </Mirrored>
-        </ThemeProvider>
-      </LanguageContext>
-    </I18nextProvider>
+    <LanguageContext value={language}>
+      <ThemeProvider>
+        <Mirrored style={styles.fill}>
+          <Boundary
+            failed={(retry) => (
+              <ScrollView contentContainerStyle={styles.crash}>
+                <CrashNotice retry={retry} />
+              </ScrollView>
+            )}
+          >
+            {firstRunDone ? <Navigation /> : <FirstRunScreen />}
+          </Boundary>
+          <ToastHost />
+        </Mirrored>
+      </ThemeProvider>
+    </LanguageContext>
   );
 }
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OnlineNotice } from '../api/OnlineNotice';
 import { Card } from '../components/Card';
@@ -7,6 +6,7 @@ import { ConfirmSheet } from '../components/ConfirmSheet';
 import { Notice } from '../components/Notice';
 import { Toggle } from '../components/Toggle';
 import { useLinks } from '../hooks/useLinks';
+import { useTranslation } from '../i18n/useTranslation';
 import { settingsStore } from '../stores/settings';
 import { useStored } from '../stores/useStored';
 import { useAlertSwitches, type AlertSetting } from './useAlertSwitches';

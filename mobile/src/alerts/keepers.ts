@@ -1,12 +1,12 @@
 import { HOUR_MS, MINUTE_MS } from '@periyol/shared/rules/plainDate';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useOnlineQuery } from '../api/useOnlineQuery';
 import type { ScheduledAlert } from '../device/notifications/types';
 import { useAdapter } from '../hooks/useAdapter';
 import { useIsOnScreen } from '../hooks/useIsOnScreen';
 import { useLanguage } from '../i18n/useLanguage';
+import { useTranslation } from '../i18n/useTranslation';
 import { useServices } from '../services/context';
 import { useChangeSettings, useSetting } from '../stores/settings';
 import { registerForPush, scheduleAlerts, unregisterFromPush } from './alertTasks';

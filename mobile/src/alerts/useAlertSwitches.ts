@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { OnlineProblem } from '../api/problems';
 import { useOnlineAction } from '../api/useOnlineAction';
 import { useLanguage } from '../i18n/useLanguage';
+import { useTranslation } from '../i18n/useTranslation';
 import { useServices } from '../services/context';
 import { useChangeSettings } from '../stores/settings';
 import { registerForPush, scheduleAlerts } from './alertTasks';

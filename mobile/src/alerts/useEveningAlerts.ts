@@ -3,11 +3,11 @@ import { istanbulTime } from '@periyol/shared/rules/istanbulTime';
 import { rateOutlook } from '@periyol/shared/rules/balloons/outlook';
 import { DAY_MS, MINUTE_MS, type PlainDate } from '@periyol/shared/rules/plainDate';
 import { sunTimes } from '@periyol/shared/rules/sun';
-import { useTranslation } from 'react-i18next';
 import { useFlagStatus } from '../balloons/useFlagStatus';
 import { useOutlooks } from '../balloons/useOutlooks';
 import type { ScheduledAlert } from '../device/notifications/types';
 import { useMoment } from '../i18n/useMoment';
+import { useTranslation } from '../i18n/useTranslation';
 
 /** An alert's text is fixed when it is scheduled, so it says only what will still be true when it shows. */
 export function useEveningAlerts(): ScheduledAlert[] {

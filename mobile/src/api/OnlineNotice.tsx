@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Notice } from '../components/Notice';
 import { useMoment } from '../i18n/useMoment';
+import { useTranslation } from '../i18n/useTranslation';
 import type { OnlineProblem } from './problems';
 
 const REASONS = {

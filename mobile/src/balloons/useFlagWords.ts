@@ -1,8 +1,8 @@
 import type { Posting } from '@periyol/shared/rules/balloons/balloonFlag';
 import { istanbulTime } from '@periyol/shared/rules/istanbulTime';
-import { useTranslation } from 'react-i18next';
 import { dotted } from '../i18n/dotted';
 import { useMoment } from '../i18n/useMoment';
+import { useTranslation } from '../i18n/useTranslation';
 import type { FlagStatus } from './useFlagStatus';
 
 interface FlagWords {

@@ -1,8 +1,8 @@
 import type { Advice } from '@periyol/shared/schemas/advice';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useGuide } from '../guide/useGuide';
+import { useTranslation } from '../i18n/useTranslation';
 import { Bullets } from './Bullets';
 import { Card } from './Card';
 import { Disclosure } from './Disclosure';

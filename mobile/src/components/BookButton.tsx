@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../api/useIsOnline';
 import { useLinks } from '../hooks/useLinks';
+import { useTranslation } from '../i18n/useTranslation';
 import { Button } from './Button';
 import { useToast } from './Toast';
 

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../i18n/useFormat';
+import { useTranslation } from '../i18n/useTranslation';
 import { TARGET } from '../theme/tokens';
 import { Button } from './Button';
 import { Field } from './Field';

@@ -7,9 +7,9 @@ import {
 } from '@periyol/shared/rules/map/mapLinks';
 import { TRAVEL_MODES } from '@periyol/shared/rules/travelTime';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { useLinks } from '../hooks/useLinks';
+import { useTranslation } from '../i18n/useTranslation';
 import { Button } from './Button';
 import { Cluster } from './Cluster';
 import { ListRow } from './ListRow';

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../i18n/useTranslation';
 import { useServices } from '../services/context';
 import { RADIUS } from '../theme/tokens';
 import { themedStyles } from '../theme/useTheme';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ListedEntry } from '@periyol/shared/rules/guide/guideListing';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../i18n/useFormat';
+import { useTranslation } from '../i18n/useTranslation';
 import { pastelOf } from '../theme/palettes';
 import { Tile } from './Tile';
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFlagStatus } from '../balloons/useFlagStatus';
 import { useFlagWords } from '../balloons/useFlagWords';
 import { dotted } from '../i18n/dotted';
+import { useTranslation } from '../i18n/useTranslation';
 import { FLAG_LOOKS } from './FlagPill';
 import { ListRow } from './ListRow';
 

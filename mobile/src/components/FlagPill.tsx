@@ -1,6 +1,6 @@
 import type { Flag } from '@periyol/shared/rules/balloons/sectors';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../i18n/useTranslation';
 import type { Tone } from '../theme/palettes';
 import type { IconName } from './Icon';
 import { Tag } from './Tag';

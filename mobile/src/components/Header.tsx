@@ -1,9 +1,9 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsCramped } from '../hooks/useIsCramped';
+import { useTranslation } from '../i18n/useTranslation';
 import { RADIUS, TARGET } from '../theme/tokens';
 import { themedStyles } from '../theme/useTheme';
 import { Icon } from './Icon';

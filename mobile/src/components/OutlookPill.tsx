@@ -1,6 +1,6 @@
 import { rateOutlook, type OutlookValues } from '@periyol/shared/rules/balloons/outlook';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../i18n/useTranslation';
 import { Tag } from './Tag';
 
 // Not the flag's colours or shapes, so that a forecast is never taken for a decision.

@@ -1,9 +1,9 @@
 import { formatMoney } from '@periyol/shared/rules/money';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useHomeRate } from '../api/useHomeRate';
 import { useLanguage } from '../i18n/useLanguage';
+import { useTranslation } from '../i18n/useTranslation';
 import { Text } from './Text';
 
 interface Props {

@@ -1,9 +1,9 @@
 import { istanbulDate } from '@periyol/shared/rules/istanbulTime';
 import { mayBeOutdated, type PlainDate } from '@periyol/shared/rules/plainDate';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../i18n/useFormat';
+import { useTranslation } from '../i18n/useTranslation';
 import { useServices } from '../services/context';
 import { Bullets } from './Bullets';
 import { Card } from './Card';

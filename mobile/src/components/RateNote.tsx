@@ -1,9 +1,9 @@
 import type { ExchangeRate } from '@periyol/shared/schemas/rates';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useHomeRate } from '../api/useHomeRate';
 import { useFormat } from '../i18n/useFormat';
 import { useMoment } from '../i18n/useMoment';
+import { useTranslation } from '../i18n/useTranslation';
 import { Text } from './Text';
 
 /** Says how old a rate is. By default, the one behind every `Price`. */

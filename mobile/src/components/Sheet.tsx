@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
   Platform,
@@ -10,6 +9,7 @@ import {
 } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '../i18n/useTranslation';
 import { COLUMN, GUTTER, RADIUS } from '../theme/tokens';
 import { themedStyles, useTheme } from '../theme/useTheme';
 import { IconButton } from './IconButton';

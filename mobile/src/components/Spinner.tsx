@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useTranslation } from '../i18n/useTranslation';
 import { useTheme } from '../theme/useTheme';
 
 export function Spinner(): ReactNode {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { useTranslation } from '../i18n/useTranslation';
 import { useServices } from '../services/context';
 import { Notice } from './Notice';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useLinks } from '../hooks/useLinks';
+import { useTranslation } from '../i18n/useTranslation';
 import { TARGET } from '../theme/tokens';
 import { Cluster } from './Cluster';
 import { Tap } from './Tap';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useToast } from '../components/Toast';
+import { useTranslation } from '../i18n/useTranslation';
 import { useServices } from '../services/context';
 
 interface Links {

@@ -1,7 +1,7 @@
 import type { Language } from '@periyol/shared/rules/languages';
 import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useToast } from '../components/Toast';
+import { useTranslation } from '../i18n/useTranslation';
 import { useServices } from '../services/context';
 
 /** Reads text aloud, or says that the phone has no voice for it. */

@@ -4,8 +4,8 @@ import { memoize } from '@periyol/shared/rules/memoize';
 import { MINUTE_MS, type PlainDate } from '@periyol/shared/rules/plainDate';
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useLanguage } from './useLanguage';
+import { useTranslation } from './useTranslation';
 
 const DATE_STYLES = {
   short: { day: 'numeric', month: 'short' },

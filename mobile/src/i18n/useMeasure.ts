@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useFormat } from './useFormat';
+import { useTranslation } from './useTranslation';
 
 /** Words a weather value with its unit, or as not known when the forecast lacks it. */
 export function useMeasure(): (value: number | null, unit: 'kmh' | 'mm' | 'percent' | 'celsius') => string {

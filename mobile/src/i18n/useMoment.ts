@@ -1,7 +1,7 @@
 import { istanbulDate, istanbulTime } from '@periyol/shared/rules/istanbulTime';
-import { useTranslation } from 'react-i18next';
 import { useServices } from '../services/context';
 import { useFormat } from './useFormat';
+import { useTranslation } from './useTranslation';
 
 /** Words an instant in Istanbul time: "06:52", or "8 Nov, 12:11" on any day but the one it is read on. */
 export function useMoment(): (instant: Date, readAt?: Date) => string {

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmergencyButton } from '../components/EmergencyButton';
 import { EmptyState } from '../components/EmptyState';
 import { Screen } from '../components/Screen';
 import { Spinner } from '../components/Spinner';
+import { useTranslation } from '../i18n/useTranslation';
 import { Boundary } from '../loading/Boundary';
 
 export function CrashNotice({ retry }: { retry: () => void }): ReactNode {

@@ -1,10 +1,10 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon, type IconName } from '../components/Icon';
 import { Tap } from '../components/Tap';
 import { Text } from '../components/Text';
+import { useTranslation } from '../i18n/useTranslation';
 import { TARGET } from '../theme/tokens';
 import { themedStyles } from '../theme/useTheme';
 import type { TabParams } from './types';

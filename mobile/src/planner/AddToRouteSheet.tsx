@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Sheet, type SheetControl } from '../components/Sheet';
 import { Spinner } from '../components/Spinner';
+import { useTranslation } from '../i18n/useTranslation';
 import { Boundary } from '../loading/Boundary';
 import { RouteChooser } from './RouteChooser';
 import type { GuideTarget } from './useAddFromGuide';

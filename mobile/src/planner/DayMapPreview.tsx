@@ -1,8 +1,8 @@
 import type { DaySchedule } from '@periyol/shared/rules/planner/daySchedule';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { MapPreview } from '../components/map/MapPreview';
+import { useTranslation } from '../i18n/useTranslation';
 
 export function DayMapPreview({ title, day }: { title: string; day: DaySchedule }): ReactNode {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import { clockTime } from '@periyol/shared/rules/planner/dayClock';
 import type { DaySchedule } from '@periyol/shared/rules/planner/daySchedule';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Cluster } from '../components/Cluster';
 import { Fact } from '../components/Fact';
 import { useFormat } from '../i18n/useFormat';
+import { useTranslation } from '../i18n/useTranslation';
 
 export function DayTotals({ day, children }: { day: DaySchedule; children?: ReactNode }): ReactNode {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Control, FieldPath } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormField } from '../components/form/FormField';
+import { useTranslation } from '../i18n/useTranslation';
 
 export function PhoneField<Values extends { phone: string }, Output>({
   control,

@@ -1,12 +1,12 @@
 import { GOREME, nearestTo, type Point } from '@periyol/shared/rules/geo';
 import { formatPoint } from '@periyol/shared/rules/map/mapLinks';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ChoiceField } from '../components/form/ChoiceField';
 import { Sheet } from '../components/Sheet';
 import { Spinner } from '../components/Spinner';
 import { useSheet } from '../hooks/useSheet';
 import { dotted } from '../i18n/dotted';
+import { useTranslation } from '../i18n/useTranslation';
 import { Boundary } from '../loading/Boundary';
 import { PointPicker } from './PointPicker';
 import { usePlanning } from './usePlanning';

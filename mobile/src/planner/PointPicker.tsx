@@ -1,7 +1,6 @@
 import { isInGuideArea, type Point } from '@periyol/shared/rules/geo';
 import { parsePoint } from '@periyol/shared/rules/planner/parsePoint';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../components/Button';
 import { Field } from '../components/Field';
@@ -10,6 +9,7 @@ import { Notice } from '../components/Notice';
 import { useGuide } from '../guide/useGuide';
 import { useGuideSearch } from '../guide/useGuideSearch';
 import { usePosition } from '../hooks/usePosition';
+import { useTranslation } from '../i18n/useTranslation';
 import { RADIUS } from '../theme/tokens';
 
 export function PointPicker({

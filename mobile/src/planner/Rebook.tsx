@@ -2,13 +2,13 @@ import { moveFlight, type BookedFlight } from '@periyol/shared/rules/planner/fli
 import type { PlainDate } from '@periyol/shared/rules/plainDate';
 import type { Route } from '@periyol/shared/schemas/route';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../components/Button';
 import { Card } from '../components/Card';
 import { ListRow } from '../components/ListRow';
 import { Sheet } from '../components/Sheet';
 import { useSheet } from '../hooks/useSheet';
 import { useFormat } from '../i18n/useFormat';
+import { useTranslation } from '../i18n/useTranslation';
 import { usePlanning } from './usePlanning';
 import { useRouteActions } from './useRoutes';
 

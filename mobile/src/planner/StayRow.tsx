@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '../components/ListRow';
 import { dotted } from '../i18n/dotted';
+import { useTranslation } from '../i18n/useTranslation';
 import { stayStore } from '../stores/stay';
 import { useStored } from '../stores/useStored';
 import { useWording } from './useWording';

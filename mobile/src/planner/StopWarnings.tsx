@@ -1,8 +1,8 @@
 import type { StopWarning } from '@periyol/shared/rules/planner/stopWarnings';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Cluster } from '../components/Cluster';
 import { Tag } from '../components/Tag';
+import { useTranslation } from '../i18n/useTranslation';
 
 const CERTAIN: StopWarning[] = ['bookingMissed', 'closed', 'pastLastEntry', 'endsAfterDark', 'afterSunset'];
 

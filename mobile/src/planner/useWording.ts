@@ -1,9 +1,9 @@
 import { clockTime, dayOffset } from '@periyol/shared/rules/planner/dayClock';
 import type { DaySchedule, Leg, TimedVisit } from '@periyol/shared/rules/planner/daySchedule';
 import type { PlainDate } from '@periyol/shared/rules/plainDate';
-import { useTranslation } from 'react-i18next';
 import { dotted } from '../i18n/dotted';
 import { useFormat } from '../i18n/useFormat';
+import { useTranslation } from '../i18n/useTranslation';
 
 interface Wording {
   time: (minute: number) => string;

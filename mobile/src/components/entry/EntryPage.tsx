@@ -1,9 +1,9 @@
 import type { Picture } from '@periyol/shared/schemas/basics';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSpeak } from '../../hooks/useSpeak';
 import { dotted } from '../../i18n/dotted';
+import { useTranslation } from '../../i18n/useTranslation';
 import { RADIUS, TARGET } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 import { Cover } from '../Cover';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { Point } from '@periyol/shared/rules/geo';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSheet } from '../../hooks/useSheet';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Boundary } from '../../loading/Boundary';
 import { AddToRouteSheet } from '../../planner/AddToRouteSheet';
 import { Button } from '../Button';

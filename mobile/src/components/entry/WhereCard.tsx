@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { Localized } from '@periyol/shared/rules/guide/localize';
 import type { Place, Region } from '@periyol/shared/schemas/place';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Card } from '../Card';
 import { ListRow } from '../ListRow';
 import { MapPreview } from '../map/MapPreview';

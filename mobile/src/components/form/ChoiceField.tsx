@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
+import { useTranslation } from '../../i18n/useTranslation';
 import { RADIUS } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 import { Icon, type IconName } from '../Icon';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Localized } from '@periyol/shared/rules/guide/localize';
 import { lineLengthKm } from '@periyol/shared/rules/map/trailLine';
 import { lineFit } from '@periyol/shared/rules/map/trailProgress';
 import { writeGpx } from '@periyol/shared/rules/map/writeGpx';
 import type { Trail, TrailLine } from '@periyol/shared/schemas/trail';
 import { useFormat } from '../../i18n/useFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useServices } from '../../services/context';
 import { Button } from '../Button';
 import { Tag } from '../Tag';

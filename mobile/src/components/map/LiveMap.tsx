@@ -8,12 +8,12 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Point } from '@periyol/shared/rules/geo';
 import { toScreen, type Camera } from '@periyol/shared/rules/map/mercator';
 import { useGuide } from '../../guide/useGuide';
 import { useAdapter } from '../../hooks/useAdapter';
+import { useTranslation } from '../../i18n/useTranslation';
 import { COLUMN, TARGET } from '../../theme/tokens';
 import { arrangePins, partingZoom } from './arrangePins';
 import { frame, type Framing, type Opening } from './framing';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { MAP_COLOURS } from '@periyol/shared/rules/map/mapColours';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useTheme } from '../../theme/useTheme';
 import { Text } from '../Text';
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../i18n/useTranslation';
 import { RADIUS, SHADOW } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 

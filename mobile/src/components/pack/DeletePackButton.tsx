@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSheet } from '../../hooks/useSheet';
+import { useTranslation } from '../../i18n/useTranslation';
 import { deletePack } from '../../pack/deletePack';
 import { useServices } from '../../services/context';
 import { Button } from '../Button';

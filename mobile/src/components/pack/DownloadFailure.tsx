@@ -1,7 +1,7 @@
 import { ApiError } from '@periyol/shared/client/apiError';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { OnlineNotice } from '../../api/OnlineNotice';
+import { useTranslation } from '../../i18n/useTranslation';
 import { PackError } from '../../pack/PackError';
 import { Notice } from '../Notice';
 import { useMegabytes } from './useMegabytes';

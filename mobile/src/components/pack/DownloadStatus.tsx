@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { OnlineNotice } from '../../api/OnlineNotice';
 import { useIsOnline } from '../../api/useIsOnline';
+import { useTranslation } from '../../i18n/useTranslation';
 import { packDownloadOf, type DownloadState } from '../../pack/packDownload';
 import { useServices } from '../../services/context';
 import { Button } from '../Button';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { OnlineNotice } from '../../api/OnlineNotice';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useInstalledPack } from '../../pack/installedPack';
 import { packDownloadOf } from '../../pack/packDownload';
 import { usePackOffer } from '../../pack/usePackOffer';

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/useFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 
 /** Rounds up, so that a small update never reads as 0 MB. */
 export function useMegabytes(): (bytes: number) => string {

@@ -1,8 +1,8 @@
 import { foldForSearch } from '@periyol/shared/rules/foldForSearch';
 import { HOME_CURRENCIES, type HomeCurrency } from '@periyol/shared/rules/homeCurrencies';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useChangeSettings, useSetting } from '../../stores/settings';
 import { Field } from '../Field';
 import { ListRow } from '../ListRow';

@@ -1,7 +1,7 @@
 import { LANGUAGE_NAMES } from '@periyol/shared/rules/languages';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { OFFERED_LANGUAGES } from '../../i18n/offeredLanguages';
+import { useTranslation } from '../../i18n/useTranslation';
 import { settingsStore, THEME_CHOICES, useChangeSettings } from '../../stores/settings';
 import { useStored } from '../../stores/useStored';
 import { Card } from '../Card';

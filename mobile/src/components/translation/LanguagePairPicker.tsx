@@ -1,8 +1,8 @@
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@periyol/shared/rules/languages';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSheet } from '../../hooks/useSheet';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { LanguagePair } from '../../stores/toolChoices';
 import { RADIUS } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';

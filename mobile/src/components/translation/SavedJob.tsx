@@ -1,9 +1,9 @@
 import type { TranslationJob } from '@periyol/shared/schemas/translationJob';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../i18n/useFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useServices } from '../../services/context';
 import { translationsStore, withJob } from '../../stores/translations';
 import { useStoreUpdate } from '../../stores/useStored';

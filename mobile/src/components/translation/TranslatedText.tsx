@@ -1,9 +1,9 @@
 import type { TranslationJob } from '@periyol/shared/schemas/translationJob';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useLinks } from '../../hooks/useLinks';
 import { useSpeak } from '../../hooks/useSpeak';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Button } from '../Button';
 import { Cluster } from '../Cluster';
 import { Text } from '../Text';

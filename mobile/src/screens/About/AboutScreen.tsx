@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Bullets } from '../../components/Bullets';
 import { Card } from '../../components/Card';
 import { DAWN_BALLOONS } from '../../components/Cover';
@@ -8,6 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useLinks } from '../../hooks/useLinks';
+import { useTranslation } from '../../i18n/useTranslation';
 
 const CREDITS = [
   {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { OnlineNotice } from '../../api/OnlineNotice';
 import { problemOf } from '../../api/problems';
 import { useIsOnline } from '../../api/useIsOnline';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import { useChangeSettings, useSetting } from '../../stores/settings';
 import { Chat } from './Chat';

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { OnlineNotice } from '../../api/OnlineNotice';
 import { Button } from '../../components/Button';
@@ -10,6 +9,7 @@ import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { useToast } from '../../components/Toast';
 import { useDraft } from '../../hooks/useDraft';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Composer } from './Composer';
 import { Exchange } from './Exchange';
 import { useStyles } from './styles';

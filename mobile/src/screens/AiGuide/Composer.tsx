@@ -1,12 +1,12 @@
 import { MAX_QUESTION_CHARACTERS } from '@periyol/shared/rules/toolLimits';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { isSendable } from '../../components/CountedField';
 import { IconButton } from '../../components/IconButton';
 import { Input } from '../../components/Input';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useStyles } from './styles';
 
 interface Props {

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Bubble } from '../../components/Conversation';
 import { EntryTile } from '../../components/EntryTile';
@@ -8,6 +7,7 @@ import { Grid } from '../../components/Grid';
 import { Text } from '../../components/Text';
 import { Working } from '../../components/Working';
 import { useListing } from '../../guide/useGuide';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ChatTurn } from '../../stores/aiChat';
 
 /** A question and its answer, which is missing while it is awaited. */

@@ -1,7 +1,6 @@
 import { OFFICIAL_FLAG_PAGE } from '@periyol/shared/rules/balloons/sectors';
 import type { Picture } from '@periyol/shared/schemas/basics';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AlertSettings } from '../../alerts/AlertSettings';
 import { OnlineNotice } from '../../api/OnlineNotice';
 import { usePullToRefresh } from '../../api/usePullToRefresh';
@@ -16,6 +15,7 @@ import { ListRow } from '../../components/ListRow';
 import { useLinks } from '../../hooks/useLinks';
 import { useFormat } from '../../i18n/useFormat';
 import { Screen } from '../../components/Screen';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Boundary } from '../../loading/Boundary';
 import { BookedMornings } from './BookedMornings';
 import { MorningOutlook } from './MorningOutlook';

@@ -1,7 +1,6 @@
 import { comingMorning } from '@periyol/shared/rules/balloons/balloonFlag';
 import { addDays, type PlainDate } from '@periyol/shared/rules/plainDate';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OnlineNotice } from '../../api/OnlineNotice';
 import type { FlagStatus } from '../../balloons/useFlagStatus';
@@ -16,6 +15,7 @@ import { Tag } from '../../components/Tag';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../i18n/useFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 import { OutlookFacts } from './OutlookFacts';
 import { useStyles } from './styles';
 

@@ -4,7 +4,6 @@ import type { PlainDate } from '@periyol/shared/rules/plainDate';
 import { sunTimes } from '@periyol/shared/rules/sun';
 import type { FlightOutlook } from '@periyol/shared/schemas/balloons';
 import { Children, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { Cluster } from '../../components/Cluster';
 import { Fact } from '../../components/Fact';
@@ -13,6 +12,7 @@ import { Text } from '../../components/Text';
 import { WeatherCredit } from '../../components/WeatherCredit';
 import { useMeasure } from '../../i18n/useMeasure';
 import { useMoment } from '../../i18n/useMoment';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useStyles } from './styles';
 
 function Columns({ children }: { children: ReactNode }): ReactNode {

@@ -1,7 +1,6 @@
 import { commonFlag } from '@periyol/shared/rules/balloons/sectors';
 import type { BalloonStatus } from '@periyol/shared/schemas/balloons';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Cluster } from '../../components/Cluster';
@@ -10,6 +9,7 @@ import { Icon } from '../../components/Icon';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../i18n/useFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useStyles } from './styles';
 
 export function PastMornings({ sectors }: { sectors: BalloonStatus[] }): ReactNode {

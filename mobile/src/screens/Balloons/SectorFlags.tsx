@@ -8,13 +8,13 @@ import { morningHeadline } from '@periyol/shared/rules/balloons/flagHeadline';
 import { addDays } from '@periyol/shared/rules/plainDate';
 import { SECTOR_REGION_IDS, type Flag, type Sector } from '@periyol/shared/rules/balloons/sectors';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { FlagStatus } from '../../balloons/useFlagStatus';
 import { useFlagWords } from '../../balloons/useFlagWords';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { useListing } from '../../guide/useGuide';
 import { useFormat } from '../../i18n/useFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 import { FlagRow } from './FlagRow';
 
 interface CardProps {

@@ -2,12 +2,12 @@ import { istanbulDate } from '@periyol/shared/rules/istanbulTime';
 import { postingLog } from '@periyol/shared/rules/balloons/postingLog';
 import { SECTORS } from '@periyol/shared/rules/balloons/sectors';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { FlagStatus } from '../../balloons/useFlagStatus';
 import { useFlagWords } from '../../balloons/useFlagWords';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../i18n/useFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 import { FlagRow } from './FlagRow';
 
 export function TodaysPostings({ status }: { status: FlagStatus }): ReactNode {

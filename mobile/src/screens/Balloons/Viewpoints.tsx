@@ -3,7 +3,6 @@ import { istanbulTime } from '@periyol/shared/rules/istanbulTime';
 import { MINUTE_MS } from '@periyol/shared/rules/plainDate';
 import { sunTimes } from '@periyol/shared/rules/sun';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { FlagStatus } from '../../balloons/useFlagStatus';
 import { EntryTile } from '../../components/EntryTile';
 import { FlagPill } from '../../components/FlagPill';
@@ -12,6 +11,7 @@ import { Heading } from '../../components/Heading';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useListing } from '../../guide/useGuide';
+import { useTranslation } from '../../i18n/useTranslation';
 
 export function Viewpoints({ status }: { status: FlagStatus }): ReactNode {
   const { t } = useTranslation();

@@ -3,7 +3,6 @@ import { chooseOffers, type OfferChoice } from '@periyol/shared/rules/chooseOffe
 import { MINUTE_MS } from '@periyol/shared/rules/plainDate';
 import type { Offer } from '@periyol/shared/schemas/offer';
 import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { OnlineNotice } from '../../api/OnlineNotice';
 import { useOnlineQuery } from '../../api/useOnlineQuery';
@@ -13,6 +12,7 @@ import { RateNote } from '../../components/RateNote';
 import { Screen } from '../../components/Screen';
 import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Categories, CategoryChips } from './Categories';
 import { CompareBar, MAX_COMPARED } from './CompareBar';
 import { OfferCard } from './OfferCard';

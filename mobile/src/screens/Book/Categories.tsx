@@ -1,13 +1,13 @@
 import type { OfferChoice } from '@periyol/shared/rules/chooseOffers';
 import { tourCategorySchema } from '@periyol/shared/schemas/advice';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { Grid } from '../../components/Grid';
 import { Heading } from '../../components/Heading';
 import { Tile } from '../../components/Tile';
 import { useGuide } from '../../guide/useGuide';
+import { useTranslation } from '../../i18n/useTranslation';
 import { pastelOf } from '../../theme/palettes';
 import { useStyles } from './styles';
 

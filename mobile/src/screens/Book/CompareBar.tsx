@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useStyles } from './styles';
 
 export const MAX_COMPARED = 3;

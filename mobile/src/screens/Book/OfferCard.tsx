@@ -1,7 +1,6 @@
 import { localize } from '@periyol/shared/rules/guide/localize';
 import type { Offer } from '@periyol/shared/schemas/offer';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { BookButton } from '../../components/BookButton';
 import { Chip } from '../../components/Chip';
@@ -14,6 +13,7 @@ import { Text } from '../../components/Text';
 import { TiltedCover } from '../../components/TiltedCover';
 import { useFormat } from '../../i18n/useFormat';
 import { useLanguage } from '../../i18n/useLanguage';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useTheme } from '../../theme/useTheme';
 import { useStyles } from './styles';
 

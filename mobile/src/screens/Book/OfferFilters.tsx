@@ -1,11 +1,11 @@
 import type { OfferChoice } from '@periyol/shared/rules/chooseOffers';
 import { offerTierSchema } from '@periyol/shared/schemas/offer';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { Heading } from '../../components/Heading';
+import { useTranslation } from '../../i18n/useTranslation';
 
 interface Props {
   choice: OfferChoice;

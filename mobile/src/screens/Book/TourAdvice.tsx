@@ -1,7 +1,6 @@
 import type { Localized } from '@periyol/shared/rules/guide/localize';
 import type { TourCategory, TourGuide } from '@periyol/shared/schemas/advice';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Bullets } from '../../components/Bullets';
 import { Card } from '../../components/Card';
@@ -12,6 +11,7 @@ import { EntryWarnings, Sources } from '../../components/Provenance';
 import { Text } from '../../components/Text';
 import { useGuide } from '../../guide/useGuide';
 import { useFormat } from '../../i18n/useFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useStyles } from './styles';
 
 function TypicalPrices({ prices }: { prices: Localized<TourGuide>['typicalPrices'] }): ReactNode {

@@ -1,7 +1,6 @@
 import { localize, type Localized } from '@periyol/shared/rules/guide/localize';
 import type { Offer } from '@periyol/shared/schemas/offer';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { BookButton } from '../../components/BookButton';
 import { Card } from '../../components/Card';
@@ -13,6 +12,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../i18n/useFormat';
 import { useLanguage } from '../../i18n/useLanguage';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import { COLUMN, GUTTER } from '../../theme/tokens';
 import { useStyles } from './styles';

@@ -1,11 +1,11 @@
 import { formatMoney } from '@periyol/shared/rules/money';
 import type { ExchangeRate } from '@periyol/shared/schemas/rates';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { useLanguage } from '../../i18n/useLanguage';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useStyles } from './styles';
 
 const LIRA_AMOUNTS = [50, 200, 500, 1000, 5000];

@@ -1,7 +1,6 @@
 import { formatMoney, usableRate } from '@periyol/shared/rules/money';
 import { readTypedAmount } from '@periyol/shared/rules/typedAmount';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OnlineNotice } from '../../api/OnlineNotice';
 import { useHomeRate } from '../../api/useHomeRate';
@@ -13,6 +12,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useNow } from '../../hooks/useNow';
 import { useLanguage } from '../../i18n/useLanguage';
+import { useTranslation } from '../../i18n/useTranslation';
 import { CommonAmounts } from './CommonAmounts';
 import { useStyles } from './styles';
 

@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -11,6 +10,7 @@ import { Text } from '../../components/Text';
 import { useGuide } from '../../guide/useGuide';
 import { useSpeak } from '../../hooks/useSpeak';
 import { useLanguage } from '../../i18n/useLanguage';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import { useStyles } from './styles';
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Grid } from '../../components/Grid';
 import type { IconName } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
@@ -7,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { Tile } from '../../components/Tile';
 import { useGuide } from '../../guide/useGuide';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import { pastelOf, type Pastel } from '../../theme/palettes';
 

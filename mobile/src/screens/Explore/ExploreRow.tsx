@@ -1,10 +1,10 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Entrance } from '../../components/Entrance';
 import { EntryTile } from '../../components/EntryTile';
 import { Grid } from '../../components/Grid';
 import { Heading } from '../../components/Heading';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Row } from './lists';
 import { useStyles } from './styles';
 

@@ -1,6 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { useDeferredValue, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { useColumns } from '../../components/Grid';
@@ -9,6 +8,7 @@ import { Text } from '../../components/Text';
 import { useListing } from '../../guide/useGuide';
 import { useGuideSearch } from '../../guide/useGuideSearch';
 import { useIsDrawn } from '../../hooks/useIsDrawn';
+import { useTranslation } from '../../i18n/useTranslation';
 import { ExploreRow } from './ExploreRow';
 import { ExploreTop } from './ExploreTop';
 import { ListChips } from './ListChips';

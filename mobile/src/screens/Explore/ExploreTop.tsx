@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Hero } from '../../components/Hero';
 import { Tap } from '../../components/Tap';
+import { useTranslation } from '../../i18n/useTranslation';
 import { AfterFirstScreen } from '../../loading/AfterFirstScreen';
 import { laterPart } from '../../loading/laterPart';
 import { useListing } from '../../guide/useGuide';

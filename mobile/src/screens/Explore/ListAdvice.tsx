@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AdviceCard } from '../../components/AdviceCard';
 import { Tile } from '../../components/Tile';
 import { useGuide } from '../../guide/useGuide';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ListName } from './lists';
 
 /** What holds for a whole list, rather than for one entry in it. */

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { useListing } from '../../guide/useGuide';
+import { useTranslation } from '../../i18n/useTranslation';
 import { countOf, LISTS, type ListName } from './lists';
 
 interface Props {

@@ -1,11 +1,11 @@
 import { useRef, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { Input } from '../../components/Input';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useStyles } from './styles';
 
 const MAX_QUERY_LENGTH = 100;

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DeletionUpkeep } from '../../background/DeletionUpkeep';
 import { Notice } from '../../components/Notice';
+import { useTranslation } from '../../i18n/useTranslation';
 import { pendingDeletionsStore } from '../../stores/pendingDeletions';
 import { useStored } from '../../stores/useStored';
 

@@ -1,6 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
@@ -9,6 +8,7 @@ import { Hero } from '../../components/Hero';
 import { Preferences } from '../../components/preferences/Preferences';
 import { StorageNotice } from '../../components/StorageNotice';
 import { LazyPackCard } from '../../components/pack/LazyPackCard';
+import { useTranslation } from '../../i18n/useTranslation';
 import { AfterFirstScreen } from '../../loading/AfterFirstScreen';
 import { laterPart } from '../../loading/laterPart';
 import { useChangeSettings } from '../../stores/settings';

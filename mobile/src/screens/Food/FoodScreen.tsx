@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { Cluster } from '../../components/Cluster';
 import { EntryGone, EntryPage } from '../../components/entry/EntryPage';
@@ -8,6 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useGuide } from '../../guide/useGuide';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 
 export function FoodScreen({ route, navigation }: ScreenProps<'Food'>): ReactNode {

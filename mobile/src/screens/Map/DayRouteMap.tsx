@@ -1,11 +1,11 @@
 import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Cluster } from '../../components/Cluster';
 import { DirectionsButton } from '../../components/entry/SiteActions';
 import { LiveMap, type LiveMapHandle } from '../../components/map/LiveMap';
 import { legsBetween, type MapPin } from '../../components/map/scene';
 import { Notice } from '../../components/Notice';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { MapFocus } from '../../navigation/screens/map';
 import { MapCard } from './MapCard';
 import { HOME } from './selection';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { TrailProgress } from '@periyol/shared/rules/map/trailProgress';
 import { Notice } from '../../components/Notice';
 import type { Position } from '../../hooks/usePosition';
 import { useFormat } from '../../i18n/useFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 import { PositionNotice } from './PositionNotice';
 import { useStyles } from './styles';
 

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { daylightMinutesLeft } from '@periyol/shared/rules/map/daylight';
 import { lineLengthKm, pointsOf } from '@periyol/shared/rules/map/trailLine';
@@ -11,6 +10,7 @@ import { GpxButton, LineAccuracy, LineCoverage } from '../../components/map/Abou
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../i18n/useFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 import { MapCard } from './MapCard';
 import type { MappedTrail } from './selection';
 

@@ -1,11 +1,11 @@
 import { useCallback, useMemo, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Point } from '@periyol/shared/rules/geo';
 import { metresPerPoint } from '@periyol/shared/rules/map/mercator';
 import { nearestTrail } from '@periyol/shared/rules/map/trailLine';
 import { LiveMap, type LiveMapHandle } from '../../components/map/LiveMap';
 import type { MapPin } from '../../components/map/scene';
 import { useGuide } from '../../guide/useGuide';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { MapFocus } from '../../navigation/screens/map';
 import { mapStore } from '../../stores/map';
 import { useStored } from '../../stores/useStored';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { MAP_LAYERS, type MapLayer } from '@periyol/shared/rules/map/mapLayers';
 import { Chip, ChipGroup } from '../../components/Chip';
 import type { IconName } from '../../components/Icon';
+import { useTranslation } from '../../i18n/useTranslation';
 import { mapStore } from '../../stores/map';
 import { useStored, useStoreUpdate } from '../../stores/useStored';
 import { KIND_ICONS } from './guideScene';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import type { Picture } from '@periyol/shared/schemas/basics';
 import { Cluster } from '../../components/Cluster';
 import { Cover } from '../../components/Cover';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useStyles } from './styles';
 
 interface Props {

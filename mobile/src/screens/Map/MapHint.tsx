@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Notice } from '../../components/Notice';
 import type { Position } from '../../hooks/usePosition';
+import { useTranslation } from '../../i18n/useTranslation';
 import { usePackTiles } from '../../pack/usePackTiles';
 import { PositionNotice } from './PositionNotice';
 import { useStyles } from './styles';

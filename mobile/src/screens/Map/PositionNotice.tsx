@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { distanceKm, GOREME, isInGuideArea } from '@periyol/shared/rules/geo';
 import { istanbulTime } from '@periyol/shared/rules/istanbulTime';
 import { Notice } from '../../components/Notice';
 import { useLinks } from '../../hooks/useLinks';
 import type { Position } from '../../hooks/usePosition';
 import { useFormat } from '../../i18n/useFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 
 /** Says why there is no live dot, and what to do about it. */
 export function PositionNotice({ position }: { position: Position }): ReactNode {

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Cluster } from '../../components/Cluster';
 import { DirectionsButton } from '../../components/entry/SiteActions';
 import type { MapDot } from '../../components/map/scene';
 import { Tag } from '../../components/Tag';
 import { dotted } from '../../i18n/dotted';
+import { useTranslation } from '../../i18n/useTranslation';
 import { MapCard } from './MapCard';
 import type { Site } from './selection';
 import { useDistanceAway } from './useDistanceAway';

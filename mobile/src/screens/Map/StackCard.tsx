@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import type { MapPin } from '../../components/map/scene';
+import { useTranslation } from '../../i18n/useTranslation';
 import { MapCard } from './MapCard';
 
 /** Lists pins that stand on one spot. */

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Cluster } from '../../components/Cluster';
 import { LineAccuracy } from '../../components/map/AboutLine';
 import { dotted } from '../../i18n/dotted';
 import { useFormat } from '../../i18n/useFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 import { MapCard } from './MapCard';
 import type { MappedTrail } from './selection';
 

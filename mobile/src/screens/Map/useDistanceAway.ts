@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { distanceKm, type Point } from '@periyol/shared/rules/geo';
 import type { MapDot } from '../../components/map/scene';
 import { useFormat } from '../../i18n/useFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 
 /** In words, and only from a live position. */
 export function useDistanceAway(point: Point | undefined, dot: MapDot | null): string | undefined {

@@ -1,5 +1,4 @@
 import { useCallback, useEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
-import { useTranslation } from 'react-i18next';
 import { distanceKm, GOREME, isInGuideArea } from '@periyol/shared/rules/geo';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
@@ -10,6 +9,7 @@ import { useToast } from '../../components/Toast';
 import { useLinks } from '../../hooks/useLinks';
 import { usePosition, type Position } from '../../hooks/usePosition';
 import { useFormat } from '../../i18n/useFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 
 export const POSITION_ZOOM = 15;
 

@@ -1,10 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import type { Fix } from '@periyol/shared/rules/map/positionFix';
 import { followLine, turnRound, type TrailProgress } from '@periyol/shared/rules/map/trailProgress';
 import type { MapDot } from '../../components/map/scene';
 import { useHaptics } from '../../hooks/useHaptics';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useServices } from '../../services/context';
 import type { MappedTrail } from './selection';
 

@@ -1,6 +1,5 @@
 import type { ScannedDish } from '@periyol/shared/schemas/translationJob';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../../components/Card';
 import { Cluster } from '../../components/Cluster';
@@ -8,6 +7,7 @@ import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useIsCramped } from '../../hooks/useIsCramped';
 import { useFormat } from '../../i18n/useFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 import { DishPrices } from './DishPrices';
 import { styles } from './styles';
 import type { LookUp } from './useExplanations';

@@ -1,11 +1,11 @@
 import type { ScannedDish } from '@periyol/shared/schemas/translationJob';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Price } from '../../components/Price';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
+import { useTranslation } from '../../i18n/useTranslation';
 import { styles } from './styles';
 
 export function DishPrices({

@@ -4,12 +4,12 @@ import { formatMoney } from '@periyol/shared/rules/money';
 import type { ScannedDish } from '@periyol/shared/schemas/translationJob';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import { Button } from '../../components/Button';
 import { FormField } from '../../components/form/FormField';
 import { Notice } from '../../components/Notice';
 import { useLanguage } from '../../i18n/useLanguage';
+import { useTranslation } from '../../i18n/useTranslation';
 
 const formSchema = z.object({
   amount: z.string().check(z.refine((text) => text.trim() === '' || readLiraAmount(text) !== null)),

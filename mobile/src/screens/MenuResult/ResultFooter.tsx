@@ -1,13 +1,13 @@
 import type { TranslationJob } from '@periyol/shared/schemas/translationJob';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Grid } from '../../components/Grid';
 import { RateNote } from '../../components/RateNote';
 import { Text } from '../../components/Text';
 import { Tile } from '../../components/Tile';
+import { useTranslation } from '../../i18n/useTranslation';
 import { styles } from './styles';
 import type { ChangeJob } from './useExplanations';
 

@@ -1,7 +1,6 @@
 import { correctPrice } from '@periyol/shared/rules/menu/menuScan';
 import type { ScannedDish, TranslationJob } from '@periyol/shared/schemas/translationJob';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { OnlineNotice } from '../../api/OnlineNotice';
 import { Card } from '../../components/Card';
@@ -11,6 +10,7 @@ import { Text } from '../../components/Text';
 import { TranslatedText } from '../../components/translation/TranslatedText';
 import { Working } from '../../components/Working';
 import { useSheet } from '../../hooks/useSheet';
+import { useTranslation } from '../../i18n/useTranslation';
 import { translationsStore } from '../../stores/translations';
 import { useStoreUpdate } from '../../stores/useStored';
 import { DishCard } from './DishCard';

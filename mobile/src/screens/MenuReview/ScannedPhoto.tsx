@@ -1,9 +1,9 @@
 import { Image } from 'expo-image';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
 import { useAdapter } from '../../hooks/useAdapter';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useStyles } from './styles';
 
 /** The photo to check the text against. The app's copy of it is deleted when the review is left. */

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Bullets } from '../../components/Bullets';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -14,6 +13,7 @@ import { Working } from '../../components/Working';
 import { useDraft } from '../../hooks/useDraft';
 import { useLinks } from '../../hooks/useLinks';
 import { useSheet } from '../../hooks/useSheet';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import { translationsStore } from '../../stores/translations';
 import { useStored } from '../../stores/useStored';

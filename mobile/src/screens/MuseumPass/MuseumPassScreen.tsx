@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { EntryGone } from '../../components/entry/EntryPage';
 import { FeeDetails } from '../../components/entry/FeeDetails';
@@ -11,6 +10,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useGuide } from '../../guide/useGuide';
 import { useLinks } from '../../hooks/useLinks';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 
 export function MuseumPassScreen({ route }: ScreenProps<'MuseumPass'>): ReactNode {

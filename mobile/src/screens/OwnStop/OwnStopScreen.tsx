@@ -6,13 +6,13 @@ import { MAX_NAME_LENGTH, VISIT_MINUTES } from '@periyol/shared/rules/planner/ro
 import type { Stop } from '@periyol/shared/schemas/route';
 import { useState, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Eyebrow } from '../../components/Eyebrow';
 import { FormField } from '../../components/form/FormField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { MomentField } from '../../components/form/MomentField';
 import { Notice } from '../../components/Notice';
 import { useToast } from '../../components/Toast';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import { PhoneField } from '../../planner/PhoneField';
 import { PointField } from '../../planner/PointField';

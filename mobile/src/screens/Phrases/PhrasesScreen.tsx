@@ -1,12 +1,12 @@
 import type { Phrase } from '@periyol/shared/schemas/phrase';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Chip, ChipGroup } from '../../components/Chip';
 import type { IconName } from '../../components/Icon';
 import { PhraseRow } from '../../components/PhraseRow';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useGuide } from '../../guide/useGuide';
+import { useTranslation } from '../../i18n/useTranslation';
 
 const CATEGORIES: [Phrase['category'], IconName][] = [
   ['greetings', 'hand-wave-outline'],

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { Localized } from '@periyol/shared/rules/guide/localize';
 import type { Place } from '@periyol/shared/schemas/place';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FeeDetails } from '../../components/entry/FeeDetails';
 import { Fact } from '../../components/Fact';
 import { ListRow } from '../../components/ListRow';
 import { useGuide } from '../../guide/useGuide';
+import { useTranslation } from '../../i18n/useTranslation';
 
 export function AdmissionCard({ place }: { place: Localized<Place> }): ReactNode {
   const { t } = useTranslation();

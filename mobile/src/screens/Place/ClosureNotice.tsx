@@ -2,9 +2,9 @@ import { istanbulDate } from '@periyol/shared/rules/istanbulTime';
 import type { Localized } from '@periyol/shared/rules/guide/localize';
 import type { Place } from '@periyol/shared/schemas/place';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Notice } from '../../components/Notice';
 import { useFormat } from '../../i18n/useFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useServices } from '../../services/context';
 
 export function ClosureNotice({ closure }: { closure: NonNullable<Localized<Place>['closure']> }): ReactNode {

@@ -1,7 +1,6 @@
 import type { Localized } from '@periyol/shared/rules/guide/localize';
 import type { Place } from '@periyol/shared/schemas/place';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { Disclosure } from '../../components/Disclosure';
 import { Fact } from '../../components/Fact';
@@ -12,6 +11,7 @@ import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useLinks } from '../../hooks/useLinks';
 import { useFormat } from '../../i18n/useFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Periods } from './Periods';
 
 type Hours = Localized<Place>['hours'];

@@ -1,12 +1,12 @@
 import { addDays, WEEK } from '@periyol/shared/rules/plainDate';
 import type { OpeningPeriod } from '@periyol/shared/schemas/place';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Citation } from '../../components/entry/Citation';
 import { Text } from '../../components/Text';
 import { dotted } from '../../i18n/dotted';
 import { useFormat } from '../../i18n/useFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useStyles } from './styles';
 
 // A leap year that began on a Monday, from which any weekday or day of the year can be named.

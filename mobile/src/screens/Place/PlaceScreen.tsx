@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Cluster } from '../../components/Cluster';
 import { EntryGone, EntryPage } from '../../components/entry/EntryPage';
 import { GoodToKnow } from '../../components/entry/GoodToKnow';
@@ -8,6 +7,7 @@ import { AddToRouteButton, DirectionsButton, ShowOnMapButton } from '../../compo
 import { WhereCard } from '../../components/entry/WhereCard';
 import { Text } from '../../components/Text';
 import { useGuide } from '../../guide/useGuide';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import { AdmissionCard } from './AdmissionCard';
 import { ClosureNotice } from './ClosureNotice';

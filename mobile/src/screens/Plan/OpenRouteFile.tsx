@@ -3,10 +3,10 @@ import { readRouteFile, type RouteFileFault } from '@periyol/shared/rules/planne
 import { MAX_ROUTE_FILE_BYTES } from '@periyol/shared/rules/planner/routeLimits';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { useToast } from '../../components/Toast';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useRouteActions } from '../../planner/useRoutes';
 import { useServices } from '../../services/context';
 

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -10,6 +9,7 @@ import { Heading } from '../../components/Heading';
 import { Screen } from '../../components/Screen';
 import { useGestureWarmUp } from '../../gestures';
 import { useGuide } from '../../guide/useGuide';
+import { useTranslation } from '../../i18n/useTranslation';
 import { StayRow } from '../../planner/StayRow';
 import { routesStore } from '../../stores/routes';
 import { useStored } from '../../stores/useStored';

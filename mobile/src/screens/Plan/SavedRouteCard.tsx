@@ -5,11 +5,11 @@ import type { Route } from '@periyol/shared/schemas/route';
 import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import { memo, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { DAWN_BALLOONS } from '../../components/Cover';
 import { LargeCard } from '../../components/LargeCard';
 import { useNow } from '../../hooks/useNow';
 import { dotted } from '../../i18n/dotted';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useSchedule } from '../../planner/usePlanning';
 import { useWording } from '../../planner/useWording';
 

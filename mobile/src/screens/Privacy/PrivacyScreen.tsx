@@ -1,10 +1,10 @@
 import { IDLE_INSTALL_DAYS } from '@periyol/shared/rules/retention';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Bullets } from '../../components/Bullets';
 import { Card } from '../../components/Card';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useTranslation } from '../../i18n/useTranslation';
 
 export function PrivacyScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Bullets } from '../../components/Bullets';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -10,6 +9,7 @@ import { Text } from '../../components/Text';
 import { useGestureWarmUp } from '../../gestures';
 import { useGuide } from '../../guide/useGuide';
 import { dotted } from '../../i18n/dotted';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import { DayMapPreview } from '../../planner/DayMapPreview';
 import { DayTotals } from '../../planner/DayTotals';

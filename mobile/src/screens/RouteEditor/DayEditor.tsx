@@ -2,7 +2,6 @@ import type { Leg, TimedVisit } from '@periyol/shared/rules/planner/daySchedule'
 import { writingDirection } from '@periyol/shared/rules/languages';
 import { putStop, removeStop, reorderDay } from '@periyol/shared/rules/planner/routeEdits';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { DirectionsSheet } from '../../components/DirectionsSheet';
 import { EmptyState } from '../../components/EmptyState';
@@ -14,6 +13,7 @@ import type { RowState } from '../../gestures/SortableList';
 import { useHaptics } from '../../hooks/useHaptics';
 import { useSheet } from '../../hooks/useSheet';
 import { useLanguage } from '../../i18n/useLanguage';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useSchedule } from '../../planner/usePlanning';
 import { useRouteActions } from '../../planner/useRoutes';
 import { useWording } from '../../planner/useWording';

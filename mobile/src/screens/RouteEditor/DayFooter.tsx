@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Cluster } from '../../components/Cluster';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Boundary } from '../../loading/Boundary';
 import { DayMapPreview } from '../../planner/DayMapPreview';
 import { StayRow } from '../../planner/StayRow';

@@ -3,7 +3,6 @@ import { setLegMode } from '@periyol/shared/rules/planner/routeEdits';
 import { findRides } from '@periyol/shared/rules/planner/transitService';
 import { estimateTravelMinutes, TRAVEL_MODES, type TravelMode } from '@periyol/shared/rules/travelTime';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
@@ -11,6 +10,7 @@ import { Text } from '../../components/Text';
 import { TRAVEL_MODE_ICONS } from '../../components/travelModeIcons';
 import { useGuide } from '../../guide/useGuide';
 import type { SheetState } from '../../hooks/useSheet';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useWording } from '../../planner/useWording';
 import type { Editor } from './editor';
 

@@ -1,7 +1,6 @@
 import type { Leg } from '@periyol/shared/rules/planner/daySchedule';
 import { findRides } from '@periyol/shared/rules/planner/transitService';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Tag } from '../../components/Tag';
@@ -9,6 +8,7 @@ import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
 import { TRAVEL_MODE_ICONS } from '../../components/travelModeIcons';
 import { useGuide } from '../../guide/useGuide';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useWording } from '../../planner/useWording';
 import { RideRow } from './RideRow';
 import { useStyles } from './styles';

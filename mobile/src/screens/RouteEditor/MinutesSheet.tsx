@@ -5,7 +5,6 @@ import { changeStop } from '@periyol/shared/rules/planner/routeEdits';
 import { VISIT_MINUTES } from '@periyol/shared/rules/planner/routeLimits';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import * as z from 'zod/mini';
 import { Button } from '../../components/Button';
 import { Cluster } from '../../components/Cluster';
@@ -13,6 +12,7 @@ import { FormField } from '../../components/form/FormField';
 import { Sheet } from '../../components/Sheet';
 import type { SheetState } from '../../hooks/useSheet';
 import { useFormat } from '../../i18n/useFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { Editor } from './editor';
 
 const USUAL_MINUTES = [30, 60, 90, 120];

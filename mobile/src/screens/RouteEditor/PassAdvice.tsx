@@ -1,13 +1,13 @@
 import { formatMoney } from '@periyol/shared/rules/money';
 import type { PassVerdict } from '@periyol/shared/rules/planner/routeFees';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { dotted } from '../../i18n/dotted';
 import { useLanguage } from '../../i18n/useLanguage';
+import { useTranslation } from '../../i18n/useTranslation';
 
 export function PassAdvice({ verdict, onAbout }: { verdict: PassVerdict; onAbout: () => void }): ReactNode {
   const { t } = useTranslation();

@@ -1,10 +1,10 @@
 import type { Ride } from '@periyol/shared/rules/planner/transitService';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../components/ListRow';
 import { dotted } from '../../i18n/dotted';
 import { useFormat } from '../../i18n/useFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 
 export function RideRow({ ride: { link, from, to, sourceDate } }: { ride: Ride }): ReactNode {
   const { t } = useTranslation();

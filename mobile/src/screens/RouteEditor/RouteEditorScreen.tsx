@@ -1,9 +1,9 @@
 import { istanbulDate } from '@periyol/shared/rules/istanbulTime';
 import { routeUnderway } from '@periyol/shared/rules/planner/routeDates';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import { useSavedRoute } from '../../planner/useRoutes';
 import { useServices } from '../../services/context';

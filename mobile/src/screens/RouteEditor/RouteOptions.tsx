@@ -9,12 +9,12 @@ import {
 } from '@periyol/shared/rules/planner/routeEdits';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { MomentField } from '../../components/form/MomentField';
 import { ListRow } from '../../components/ListRow';
 import { useToast } from '../../components/Toast';
 import type { SheetState } from '../../hooks/useSheet';
+import { useTranslation } from '../../i18n/useTranslation';
 import { usePlanning } from '../../planner/usePlanning';
 import { useRouteActions, type RouteChange } from '../../planner/useRoutes';
 import { useWording } from '../../planner/useWording';

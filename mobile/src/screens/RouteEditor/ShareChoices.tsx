@@ -4,13 +4,13 @@ import { routeFileName, writeRouteFile } from '@periyol/shared/rules/planner/rou
 import { sharedLink } from '@periyol/shared/rules/planner/visits';
 import type { Route } from '@periyol/shared/schemas/route';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { useToast } from '../../components/Toast';
 import { useLinks } from '../../hooks/useLinks';
 import type { SheetState } from '../../hooks/useSheet';
 import { dotted } from '../../i18n/dotted';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useSchedule } from '../../planner/usePlanning';
 import { useWording } from '../../planner/useWording';
 import { useServices } from '../../services/context';

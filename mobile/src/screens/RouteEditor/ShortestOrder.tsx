@@ -1,7 +1,6 @@
 import { proposeOrder, type OrderProposal } from '@periyol/shared/rules/planner/dayOrder';
 import { reorderDay } from '@periyol/shared/rules/planner/routeEdits';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -11,6 +10,7 @@ import { Text } from '../../components/Text';
 import { useToast } from '../../components/Toast';
 import { useSheet } from '../../hooks/useSheet';
 import { useFormat } from '../../i18n/useFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 import { StopWarnings } from '../../planner/StopWarnings';
 import { usePlanning } from '../../planner/usePlanning';
 import { useWording } from '../../planner/useWording';

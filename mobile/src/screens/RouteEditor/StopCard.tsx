@@ -1,7 +1,6 @@
 import type { TimedVisit } from '@periyol/shared/rules/planner/daySchedule';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
@@ -9,6 +8,7 @@ import { Icon } from '../../components/Icon';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
 import { dotted } from '../../i18n/dotted';
+import { useTranslation } from '../../i18n/useTranslation';
 import { StopWarnings } from '../../planner/StopWarnings';
 import { useWording } from '../../planner/useWording';
 import { useFormat } from '../../i18n/useFormat';

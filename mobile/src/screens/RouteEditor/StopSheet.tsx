@@ -4,7 +4,6 @@ import { changeStop, hasRoom, putStop } from '@periyol/shared/rules/planner/rout
 import type { Stop } from '@periyol/shared/schemas/route';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Cluster } from '../../components/Cluster';
@@ -13,6 +12,7 @@ import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { useLinks } from '../../hooks/useLinks';
 import type { SheetState } from '../../hooks/useSheet';
+import { useTranslation } from '../../i18n/useTranslation';
 import { usePlanning } from '../../planner/usePlanning';
 import type { RouteChange } from '../../planner/useRoutes';
 import { useWording } from '../../planner/useWording';

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useLinks } from '../../hooks/useLinks';
 import { usePosition, type Position } from '../../hooks/usePosition';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Boundary } from '../../loading/Boundary';
 import { FixDetails, FixQuality } from './FixDetails';
 import { StayHelp } from './StayHelp';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Fix } from '@periyol/shared/rules/map/positionFix';
 import { nearestTrail } from '@periyol/shared/rules/map/trailLine';
 import { Text } from '../../components/Text';
 import { useGuide } from '../../guide/useGuide';
 import { useFormat } from '../../i18n/useFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 
 const BESIDE_METRES = 25;
 /** Further off, a trail's name would only mislead whoever is told it. */

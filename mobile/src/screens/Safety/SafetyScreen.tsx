@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AdviceCard } from '../../components/AdviceCard';
 import { EmergencyButton } from '../../components/EmergencyButton';
 import { Heading } from '../../components/Heading';
@@ -7,6 +6,7 @@ import { PhraseRow } from '../../components/PhraseRow';
 import { Screen } from '../../components/Screen';
 import { Spinner } from '../../components/Spinner';
 import { useGuide } from '../../guide/useGuide';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Boundary } from '../../loading/Boundary';
 import { LostCard } from './LostCard';
 import { Notice } from '../../components/Notice';

@@ -1,12 +1,12 @@
 import { lostMessageForStay } from '@periyol/shared/rules/planner/stayMessage';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { useLinks } from '../../hooks/useLinks';
 import type { Position } from '../../hooks/usePosition';
+import { useTranslation } from '../../i18n/useTranslation';
 import { stayStore } from '../../stores/stay';
 import { useStored } from '../../stores/useStored';
 

@@ -2,9 +2,9 @@ import { compassPoint, distanceKm, isInGuideArea, nearestTo } from '@periyol/sha
 import { istanbulTime } from '@periyol/shared/rules/istanbulTime';
 import { formatDegrees, pinLink } from '@periyol/shared/rules/map/mapLinks';
 import { isStaleFix, type Fix } from '@periyol/shared/rules/map/positionFix';
-import { useTranslation } from 'react-i18next';
 import { useGuide } from '../../guide/useGuide';
 import { useFormat } from '../../i18n/useFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 
 const IN_TOWN_KM = 0.3;
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useChangeSettings, useSetting } from '../../stores/settings';
 
 /** The way back from a "no" tapped by mistake. */

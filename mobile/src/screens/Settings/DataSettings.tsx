@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { useSheet } from '../../hooks/useSheet';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useServices } from '../../services/context';
 import { deleteMyData } from '../../services/deleteMyData';
 

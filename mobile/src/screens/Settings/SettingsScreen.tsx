@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AlertSettings } from '../../alerts/AlertSettings';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { PackCard } from '../../components/pack/PackCard';
 import { Preferences } from '../../components/preferences/Preferences';
 import { Screen } from '../../components/Screen';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import { AiGuideSetting } from './AiGuideSetting';
 import { DataSettings } from './DataSettings';

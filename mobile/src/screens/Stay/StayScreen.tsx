@@ -4,12 +4,12 @@ import { MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH } from '@periyol/shared/rules/plann
 import { staySchema, type Stay } from '@periyol/shared/schemas/route';
 import type { ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { FormField } from '../../components/form/FormField';
 import { FormScreen } from '../../components/form/FormScreen';
 import { MomentField } from '../../components/form/MomentField';
 import { Notice } from '../../components/Notice';
 import { useToast } from '../../components/Toast';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import { PhoneField } from '../../planner/PhoneField';
 import { PointField } from '../../planner/PointField';

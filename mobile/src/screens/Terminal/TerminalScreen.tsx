@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Cluster } from '../../components/Cluster';
 import { EntryGone, EntryPage } from '../../components/entry/EntryPage';
 import { GoodToKnow } from '../../components/entry/GoodToKnow';
 import { DirectionsButton } from '../../components/entry/SiteActions';
 import { Text } from '../../components/Text';
 import { useGuide } from '../../guide/useGuide';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 
 export function TerminalScreen({ route }: ScreenProps<'Terminal'>): ReactNode {

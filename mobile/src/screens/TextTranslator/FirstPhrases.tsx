@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Heading } from '../../components/Heading';
 import { PhraseRow } from '../../components/PhraseRow';
 import { useGuide } from '../../guide/useGuide';
+import { useTranslation } from '../../i18n/useTranslation';
 
 const OPENERS = ['speak-english', 'no-turkish', 'write-it-down'];
 

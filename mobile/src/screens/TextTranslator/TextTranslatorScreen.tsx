@@ -2,7 +2,6 @@ import { LANGUAGE_NAMES } from '@periyol/shared/rules/languages';
 import { MAX_TRANSLATION_CHARACTERS } from '@periyol/shared/rules/toolLimits';
 import type { TranslationJob } from '@periyol/shared/schemas/translationJob';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { OnlineNotice } from '../../api/OnlineNotice';
 import { Button } from '../../components/Button';
@@ -14,6 +13,7 @@ import { LanguagePairPicker } from '../../components/translation/LanguagePairPic
 import { OfflineHelp } from '../../components/translation/OfflineHelp';
 import { TranslatedText } from '../../components/translation/TranslatedText';
 import { useDraft } from '../../hooks/useDraft';
+import { useTranslation } from '../../i18n/useTranslation';
 import { Boundary } from '../../loading/Boundary';
 import { useLanguagePair } from '../../translation/useLanguagePair';
 import { useTranslateText } from '../../translation/useTranslateText';

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useHomeRate } from '../../api/useHomeRate';
 import { useIsOnline } from '../../api/useIsOnline';
 import { DAWN_BALLOONS } from '../../components/Cover';
@@ -10,6 +9,7 @@ import { LargeCard } from '../../components/LargeCard';
 import { Screen } from '../../components/Screen';
 import { Tile } from '../../components/Tile';
 import { useListing } from '../../guide/useGuide';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useSetting } from '../../stores/settings';
 
 const TOOLS = {

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AdviceCard } from '../../components/AdviceCard';
 import { Bullets } from '../../components/Bullets';
 import { Button } from '../../components/Button';
@@ -14,6 +13,7 @@ import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useGuide } from '../../guide/useGuide';
 import { useFormat } from '../../i18n/useFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 
 export function TrailScreen({ route, navigation }: ScreenProps<'Trail'>): ReactNode {

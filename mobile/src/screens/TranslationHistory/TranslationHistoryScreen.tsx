@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { EmptyState } from '../../components/EmptyState';
@@ -7,6 +6,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { SavedJob } from '../../components/translation/SavedJob';
 import { useSheet } from '../../hooks/useSheet';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import { MAX_SAVED_TRANSLATIONS, translationsStore } from '../../stores/translations';
 import { useStored, useStoreUpdate } from '../../stores/useStored';

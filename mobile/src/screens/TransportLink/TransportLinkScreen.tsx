@@ -1,6 +1,5 @@
 import { transportLinkName } from '@periyol/shared/rules/guide/guideListing';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../components/Card';
 import { Citation } from '../../components/entry/Citation';
 import { EntryGone, EntryPage } from '../../components/entry/EntryPage';
@@ -11,6 +10,7 @@ import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useGuide } from '../../guide/useGuide';
 import { useFormat } from '../../i18n/useFormat';
+import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 
 export function TransportLinkScreen({ route, navigation }: ScreenProps<'TransportLink'>): ReactNode {

@@ -1,12 +1,12 @@
 import { LANGUAGE_NAMES, type Language } from '@periyol/shared/rules/languages';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Tap, type TapProps } from '../../components/Tap';
 import { Text } from '../../components/Text';
 import { useHaptics } from '../../hooks/useHaptics';
+import { useTranslation } from '../../i18n/useTranslation';
 import { useTheme } from '../../theme/useTheme';
 import { SPEAKER_PASTELS, useStyles, type Speaker } from './styles';
 

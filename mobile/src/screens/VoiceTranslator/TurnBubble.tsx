@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Bubble } from '../../components/Conversation';
@@ -7,6 +6,7 @@ import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
 import { Working } from '../../components/Working';
 import { useSpeak } from '../../hooks/useSpeak';
+import { useTranslation } from '../../i18n/useTranslation';
 import { SPEAKER_PASTELS, useStyles } from './styles';
 import type { SpokenTurn } from './useInterpreter';
 

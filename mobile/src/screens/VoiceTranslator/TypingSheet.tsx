@@ -1,11 +1,11 @@
 import { LANGUAGE_NAMES, type Language } from '@periyol/shared/rules/languages';
 import { MAX_TRANSLATION_CHARACTERS } from '@periyol/shared/rules/toolLimits';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { CountedField, isSendable } from '../../components/CountedField';
 import { Sheet, type SheetControl } from '../../components/Sheet';
 import { useDraft } from '../../hooks/useDraft';
+import { useTranslation } from '../../i18n/useTranslation';
 
 interface Props extends SheetControl {
   language: Language;

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { OnlineNotice } from '../../api/OnlineNotice';
 import { Button } from '../../components/Button';
@@ -13,6 +12,7 @@ import { LanguagePairPicker } from '../../components/translation/LanguagePairPic
 import { OfflineHelp } from '../../components/translation/OfflineHelp';
 import { useLinks } from '../../hooks/useLinks';
 import { useSheet } from '../../hooks/useSheet';
+import { useTranslation } from '../../i18n/useTranslation';
 import { reversed, useLanguagePair } from '../../translation/useLanguagePair';
 import { SPEAKER_PASTELS, useStyles, type Speaker } from './styles';
 import { TalkButton } from './TalkButton';

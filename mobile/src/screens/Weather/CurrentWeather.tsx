@@ -3,13 +3,13 @@ import { skyOf } from '@periyol/shared/rules/balloons/sky';
 import { sunTimes } from '@periyol/shared/rules/sun';
 import type { Weather } from '@periyol/shared/schemas/weather';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Cluster } from '../../components/Cluster';
 import { Fact } from '../../components/Fact';
 import { Text } from '../../components/Text';
 import { useMeasure } from '../../i18n/useMeasure';
 import { useMoment } from '../../i18n/useMoment';
+import { useTranslation } from '../../i18n/useTranslation';
 import { SkyIcon } from './SkyIcon';
 import { useStyles } from './styles';
 

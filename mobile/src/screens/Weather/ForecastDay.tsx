@@ -2,12 +2,12 @@ import { addDays, type PlainDate } from '@periyol/shared/rules/plainDate';
 import { skyOf } from '@periyol/shared/rules/balloons/sky';
 import type { Weather } from '@periyol/shared/schemas/weather';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '../../components/Text';
 import { dotted } from '../../i18n/dotted';
 import { useFormat } from '../../i18n/useFormat';
 import { useMeasure } from '../../i18n/useMeasure';
+import { useTranslation } from '../../i18n/useTranslation';
 import { SkyIcon } from './SkyIcon';
 import { useStyles } from './styles';
 

@@ -3,7 +3,6 @@ import { MINUTE_MS } from '@periyol/shared/rules/plainDate';
 import { sunTimes } from '@periyol/shared/rules/sun';
 import { MAIN_AREA } from '@periyol/shared/schemas/weather';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { OnlineNotice } from '../../api/OnlineNotice';
 import { useOnlineQuery } from '../../api/useOnlineQuery';
 import { usePullToRefresh } from '../../api/usePullToRefresh';
@@ -16,6 +15,7 @@ import { Spinner } from '../../components/Spinner';
 import { WeatherCredit } from '../../components/WeatherCredit';
 import { useGuide } from '../../guide/useGuide';
 import { useNow } from '../../hooks/useNow';
+import { useTranslation } from '../../i18n/useTranslation';
 import { CurrentWeather } from './CurrentWeather';
 import { ForecastDay } from './ForecastDay';
 
