@@ -80,6 +80,7 @@ const config: ExpoConfig = {
         dark: { backgroundColor: '#17130F' },
       },
     ],
+    ['expo-font', { fonts: ['./src/generated/fonts'] }],
     // The app mirrors itself for the language chosen in it, whatever the phone's language.
     ['expo-localization', { supportsRTL: false }],
     [

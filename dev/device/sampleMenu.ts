@@ -22,7 +22,7 @@ export function drawSampleMenu(): Promise<Blob> {
   pen.fillRect(0, 0, canvas.width, canvas.height);
   ROWS.forEach(([name = '', price], row) => {
     const y = MARGIN + (row + 0.7) * ROW_HEIGHT;
-    pen.font = price ? '38px Inter400' : '32px Inter600';
+    pen.font = price ? '38px Inter-Regular' : '32px Inter-SemiBold';
     pen.fillStyle = price ? 'black' : 'maroon';
     pen.fillText(name, MARGIN, y);
     if (price) pen.fillText(price, WIDTH - MARGIN - pen.measureText(price).width, y);

@@ -1,9 +1,8 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import subsetFont from 'subset-font';
+import { ICON_FONT, TEXT_FONTS } from '../src/theme/fonts';
 import { SOURCE_FOLDER, writeGenerated } from './output';
-
-const TEXT_WEIGHTS = ['400Regular', '600SemiBold', '800ExtraBold'];
 
 // Latin with Turkish, Russian, punctuation and currency signs. Other scripts use the system's font.
 const TEXT_RANGES: [number, number][] = [
@@ -44,16 +43,17 @@ export async function generateFonts(): Promise<void> {
   const letters = TEXT_RANGES.flatMap(([first, last]) =>
     Array.from({ length: last - first + 1 }, (_, step) => first + step),
   );
-  for (const weight of TEXT_WEIGHTS) {
+  for (const [weight, name] of Object.entries(TEXT_FONTS)) {
+    const cut = name.replace('Inter-', weight);
     await writeSubset(
-      `Inter${weight}`,
-      `@expo-google-fonts/inter/${weight}/Inter_${weight}.ttf`,
+      name,
+      `@expo-google-fonts/inter/${cut}/Inter_${cut}.ttf`,
       String.fromCodePoint(...letters),
     );
   }
   const icons = await findIcons();
   await writeSubset(
-    'Icons',
+    ICON_FONT,
     '@mdi/font/fonts/materialdesignicons-webfont.ttf',
     Object.values(icons).join(''),
   );

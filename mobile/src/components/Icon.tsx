@@ -1,8 +1,9 @@
 import { writingDirection } from '@periyol/shared/rules/languages';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import icons from '../generated/icons.json';
 import { useLanguage } from '../i18n/useLanguage';
+import { ICON_FONT } from '../theme/fonts';
 import type { ColorName } from '../theme/palettes';
 import { useTheme } from '../theme/useTheme';
 
@@ -17,7 +18,7 @@ interface Props {
   color?: ColorName;
 }
 
-export function Icon({ name, size = 20, color = 'text' }: Props): ReactNode {
+export const Icon = memo(function Icon({ name, size = 20, color = 'text' }: Props): ReactNode {
   const mirrored = writingDirection(useLanguage()) === 'rtl' && POINTS_ALONG_THE_LINE.test(name);
   const look = { fontSize: size, lineHeight: size, width: size, color: useTheme().colors[color] };
   return (
@@ -25,9 +26,9 @@ export function Icon({ name, size = 20, color = 'text' }: Props): ReactNode {
       {icons[name]}
     </Text>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  glyph: { fontFamily: 'Icons', flexShrink: 0, userSelect: 'none' },
+  glyph: { fontFamily: ICON_FONT, flexShrink: 0, userSelect: 'none' },
   mirrored: { transform: [{ scaleX: -1 }] },
 });

@@ -2,18 +2,15 @@ import { loadListing } from '../guide/useGuide';
 import { translatorFor } from '../i18n/translator';
 import { loadOnce } from '../loading/arrivals';
 import { settingsStore } from '../stores/settings';
-import { loadFonts } from '../theme/fonts';
 import { perApp } from './perApp';
 
 /** Loads what the first screen needs side by side. Nothing here touches the network. */
 export const startUp = perApp((services) =>
   loadOnce(async () => {
-    // The system's font will do if ours fails to load.
-    const fonts = loadFonts().catch(() => undefined);
     const settings = services.stores.open(settingsStore);
     await settings.loaded;
     const { lang } = settings.state.getState();
     // A screen reports its own failure, with the 112 button still in reach.
-    await Promise.allSettled([fonts, translatorFor(lang), loadListing(services, lang)]);
+    await Promise.allSettled([translatorFor(lang), loadListing(services, lang)]);
   })(),
 );
