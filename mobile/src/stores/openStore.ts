@@ -8,6 +8,7 @@ import { slotsOf } from './keys';
 const MAX_VALUE_BYTES = 1_900_000;
 
 export interface OpenStore<T> {
+  /** Holds nothing until `loaded`. */
   state: Pick<StoreApi<T>, 'getState' | 'getInitialState' | 'subscribe'>;
   loaded: Promise<void>;
   /** Applies at once when loaded, otherwise after loading. Resolves to whether the change was saved. */
@@ -27,7 +28,7 @@ export function openStore<T>(
   report: StoreReports,
 ): OpenStore<T> {
   const slots = slotsOf(key);
-  const state = createStore<T>(() => initial(system));
+  const state = createStore<T>(() => undefined as T);
   let isLoaded = false;
   let writableSlot: string | null = null;
   let savedValue: { value: T } | undefined;
@@ -71,11 +72,8 @@ export function openStore<T>(
     else if (spare !== 'unreadable') writableSlot = slots.spare;
 
     const found = [main, spare].flatMap((slot) => (typeof slot === 'object' ? [slot.value] : []));
-    if (found.length > 0)
-      state.setState(
-        found.reduce((recovered, newer) => merge?.(recovered, newer) ?? newer),
-        true,
-      );
+    const join = (recovered: T, newer: T): T => merge?.(recovered, newer) ?? newer;
+    state.setState(found.length > 0 ? found.reduce(join) : initial(system), true);
     const spareIsRedundant = typeof spare === 'object' && writableSlot === slots.main && (await save());
     if (spareIsRedundant) await storage.removeItem(slots.spare).catch(() => report.saved(false));
     isLoaded = true;
