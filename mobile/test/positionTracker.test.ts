@@ -18,11 +18,11 @@ async function track(access) {
       return () => {};
     },
   };
-  const { state, hold } = positionTracker({
+  const { state, follow } = positionTracker({
     loadAdapter: async () => location,
     clock: { now: () => new Date() },
   });
-  const release = hold();
+  const release = follow(() => undefined);
   await vi.advanceTimersByTimeAsync(0);
   return { phone, state, release };
 }

@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useSyncExternalStore } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { startTransition, useCallback, useState, useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
 function watchAppState(onChange: () => void): () => void {
@@ -10,5 +10,13 @@ function watchAppState(onChange: () => void): () => void {
 /** True while this screen is in front and the app is open. */
 export function useIsOnScreen(): boolean {
   const appIsOpen = useSyncExternalStore(watchAppState, () => AppState.currentState !== 'background');
-  return useIsFocused() && appIsOpen;
+  const [isInFront, setInFront] = useState(useNavigation().isFocused());
+  useFocusEffect(
+    useCallback(() => {
+      setInFront(true);
+      // With useIsFocused, the next screen would wait while the one being left is redrawn.
+      return () => startTransition(() => setInFront(false));
+    }, []),
+  );
+  return isInFront && appIsOpen;
 }

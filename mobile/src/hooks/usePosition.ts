@@ -1,6 +1,5 @@
 import { FIX_PATIENCE_MS, isStaleFix, type Fix } from '@periyol/shared/rules/map/positionFix';
-import { useEffect } from 'react';
-import { useStore } from 'zustand';
+import { useEffect, useState } from 'react';
 import { useServices } from '../services/context';
 import { positionTracker } from '../services/positionTracker';
 import { useIsOnScreen } from './useIsOnScreen';
@@ -14,8 +13,9 @@ export type Position = { now: Date; requestAccess: () => void } & (
 export function usePosition(): Position {
   const tracker = positionTracker(useServices());
   const isOnScreen = useIsOnScreen();
-  useEffect(() => (isOnScreen ? tracker.hold() : undefined), [tracker, isOnScreen]);
-  const { access, fix, searchingSince } = useStore(tracker.state);
+  // Subscribed only while on screen, so that a hidden map is not redrawn at every fix.
+  const [{ access, fix, searchingSince }, setTracking] = useState(tracker.state.getState);
+  useEffect(() => (isOnScreen ? tracker.follow(setTracking) : undefined), [tracker, isOnScreen]);
   const now = useNow(2000);
   const always = { now, requestAccess: (): void => void tracker.requestAccess() };
 

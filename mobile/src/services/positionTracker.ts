@@ -14,15 +14,15 @@ interface Tracking {
 
 interface PositionTracker {
   state: StoreApi<Tracking>;
-  /** Keeps location running until the returned function is called. */
-  hold: () => () => void;
+  /** Keeps location running, and reports it, until the returned function is called. */
+  follow: (report: (tracking: Tracking) => void) => () => void;
   requestAccess: () => Promise<void>;
 }
 
-/** One location subscription for all screens, running only while one of them holds it. */
+/** One location subscription for all screens, running only while one of them follows it. */
 export const positionTracker = perApp(({ loadAdapter, clock }): PositionTracker => {
   const state = createStore<Tracking>(() => ({ access: 'checking', fix: null, searchingSince: clock.now() }));
-  let holders = 0;
+  let followers = 0;
   let watching: Promise<(() => void) | void> | undefined;
 
   async function watch(): Promise<(() => void) | void> {
@@ -50,15 +50,18 @@ export const positionTracker = perApp(({ loadAdapter, clock }): PositionTracker 
 
   function rewatch(): void {
     void watching?.then((stop) => stop?.());
-    watching = holders > 0 ? watch().catch(() => state.setState({ access: 'off' })) : undefined;
+    watching = followers > 0 ? watch().catch(() => state.setState({ access: 'off' })) : undefined;
   }
 
   return {
     state,
-    hold() {
-      if (++holders === 1) rewatch();
+    follow(report) {
+      if (++followers === 1) rewatch();
+      report(state.getState());
+      const unsubscribe = state.subscribe((tracking) => report(tracking));
       return () => {
-        if (--holders === 0) rewatch();
+        unsubscribe();
+        if (--followers === 0) rewatch();
       };
     },
     async requestAccess() {
