@@ -4,6 +4,7 @@ import {
   useEffectEvent,
   useImperativeHandle,
   useMemo,
+  useRef,
   useState,
   type ReactNode,
   type Ref,
@@ -13,6 +14,7 @@ import type { Point } from '@periyol/shared/rules/geo';
 import { toScreen, type Camera } from '@periyol/shared/rules/map/mercator';
 import { useGuide } from '../../guide/useGuide';
 import { useAdapter } from '../../hooks/useAdapter';
+import { useIsDrawn } from '../../hooks/useIsDrawn';
 import { useTranslation } from '../../i18n/useTranslation';
 import { COLUMN, TARGET } from '../../theme/tokens';
 import { arrangePins, partingZoom } from './arrangePins';
@@ -67,20 +69,22 @@ export function LiveMap({
   const { regions } = useGuide();
   const google = useAdapter('googleMap');
   const { showsGoogle, onGoogleReady, swap } = useBaseMap();
-  const [view, setView] = useState<MapViewHandle | null>(null);
-  const [size, measure] = useLayout();
-  const [opening, measureOpening] = useLayout();
+  const view = useRef<MapViewHandle>(null);
+  const frameView = useRef<View>(null);
+  const openingView = useRef<View>(null);
+  const [size, measure] = useLayout(frameView);
+  const [opening, measureOpening] = useLayout(openingView);
   const [camera, setCamera] = useState<Camera>();
   if (!camera && size && opening) setCamera(frame(start, size, opening));
 
   const show = useCallback(
-    (framing: Framing) => size && opening && view?.moveTo(frame(framing, size, opening)),
-    [view, size, opening],
+    (framing: Framing) => size && opening && view.current?.moveTo(frame(framing, size, opening)),
+    [size, opening],
   );
   useImperativeHandle(ref, () => ({
     show,
     centreOn: (point, leastZoom = ZOOM.min) =>
-      show({ points: [point], zoom: Math.max(view?.zoom() ?? 0, leastZoom) }),
+      show({ points: [point], zoom: Math.max(view.current?.zoom() ?? 0, leastZoom) }),
   }));
 
   const uncover = useEffectEvent((point: Point, { y: top, height }: Opening) => {
@@ -94,9 +98,10 @@ export function LiveMap({
 
   // In steps, so that pins do not regroup at every report of a pinch.
   const zoom = Math.floor((camera?.zoom ?? ZOOM.min) * 4) / 4;
+  const isDrawn = useIsDrawn();
   const arranged = useMemo(
     () =>
-      arrangePins(pins, regions, zoom, (members) => ({
+      arrangePins(isDrawn ? pins : [], regions, zoom, (members) => ({
         label: t('map.cluster', { others: members.length - 1, name: members[0]?.label }),
         onPress() {
           const parting = partingZoom(members, zoom);
@@ -105,7 +110,7 @@ export function LiveMap({
           show({ points: members, zoom: parting });
         },
       })),
-    [pins, regions, zoom, t, show, onDrag, onPressStack],
+    [isDrawn, pins, regions, zoom, t, show, onDrag, onPressStack],
   );
   const onCameraChange = useCallback(
     (moved: Camera) => {
@@ -116,7 +121,7 @@ export function LiveMap({
   );
   const pressGround = useCallback((point: Point) => onPressGround?.(point, zoom), [onPressGround, zoom]);
   const shared = {
-    ref: setView,
+    ref: view,
     pins: arranged,
     lines,
     dot,
@@ -126,7 +131,7 @@ export function LiveMap({
   };
 
   return (
-    <View testID="map-frame" onLayout={measure} style={styles.fill}>
+    <View ref={frameView} testID="map-frame" onLayout={measure} style={styles.fill}>
       {camera &&
         size &&
         opening &&
@@ -142,9 +147,9 @@ export function LiveMap({
           <TileMap {...shared} camera={camera} size={size} />
         ))}
       {header}
-      <View testID="map-opening" onLayout={measureOpening} style={styles.opening}>
+      <View ref={openingView} testID="map-opening" onLayout={measureOpening} style={styles.opening}>
         {camera && <ScaleAndCredit camera={camera} />}
-        <MapButtons showsGoogle={showsGoogle} swap={swap} onZoom={(levels) => view?.zoomBy(levels)}>
+        <MapButtons showsGoogle={showsGoogle} swap={swap} onZoom={(levels) => view.current?.zoomBy(levels)}>
           {button}
         </MapButtons>
       </View>

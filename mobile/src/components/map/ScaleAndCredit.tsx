@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Camera } from '@periyol/shared/rules/map/mercator';
 import { scaleBar } from '@periyol/shared/rules/map/scaleBar';
@@ -13,7 +13,7 @@ import { MapCredit } from './MapCredit';
 const LICENCE_URL = 'https://www.openstreetmap.org/copyright';
 const LONGEST_BAR = 110;
 
-export function ScaleAndCredit({ camera }: { camera: Camera }): ReactNode {
+export const ScaleAndCredit = memo(function ScaleAndCredit({ camera }: { camera: Camera }): ReactNode {
   const styles = useStyles();
   const format = useFormat();
   const links = useLinks();
@@ -27,7 +27,7 @@ export function ScaleAndCredit({ camera }: { camera: Camera }): ReactNode {
       <MapCredit />
     </Tap>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   corner: { minHeight: TARGET, flexShrink: 1, justifyContent: 'flex-end', gap: 4 },

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { MAP_LAYERS, type MapLayer } from '@periyol/shared/rules/map/mapLayers';
 import { Chip, ChipGroup } from '../../components/Chip';
@@ -18,7 +18,7 @@ const ICONS: Record<MapLayer, IconName> = {
 };
 
 /** Switches the layers, and is the map's legend. */
-export function LayerChips(): ReactNode {
+export const LayerChips = memo(function LayerChips(): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const { layers } = useStored(mapStore);
@@ -44,4 +44,4 @@ export function LayerChips(): ReactNode {
       </ChipGroup>
     </View>
   );
-}
+});

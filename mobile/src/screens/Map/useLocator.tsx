@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState, type ReactNode, type RefObject } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactNode, type RefObject } from 'react';
 import { distanceKm, GOREME, isInGuideArea } from '@periyol/shared/rules/geo';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconButton } from '../../components/IconButton';
@@ -84,7 +84,7 @@ export function useLocator(map: RefObject<LiveMapHandle | null>, home: Framing):
   const onDrag = useCallback(() => steer('hand'), []);
   return {
     position,
-    dot: localFix && { fix: localFix, isStale: status === 'stale' },
+    dot: useMemo(() => localFix && { fix: localFix, isStale: status === 'stale' }, [localFix, status]),
     button,
     wasMoved: steering !== 'nobody',
     onDrag,
