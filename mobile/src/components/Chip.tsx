@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { InViewFirst } from '../loading/InViewFirst';
 import { GUTTER, RADIUS, TARGET } from '../theme/tokens';
 import { themedStyles } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Tap, type TapProps } from './Tap';
 import { Text } from './Text';
 import type { Language } from '@periyol/shared/rules/languages';
+
+const CHIPS_IN_VIEW = 4;
 
 interface Props extends TapProps {
   label: string;
@@ -60,7 +63,7 @@ export function ChipGroup({ label, role = 'radiogroup', scroll, children }: Grou
   const styles = useStyles();
   const group = (
     <View role={role} aria-label={label} style={[styles.group, scroll ? styles.line : styles.wrapping]}>
-      {children}
+      {scroll ? <InViewFirst count={CHIPS_IN_VIEW}>{children}</InViewFirst> : children}
     </View>
   );
   if (!scroll) return group;

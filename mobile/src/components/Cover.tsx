@@ -1,6 +1,6 @@
 import type { Picture } from '@periyol/shared/schemas/basics';
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { PictureSize } from '../guide/bundledGuide';
 import { useGuideSource } from '../guide/useGuide';
@@ -16,7 +16,7 @@ interface Props {
 }
 
 /** Decorative: the text beside a cover always names its subject. */
-export function Cover({ picture, size, style }: Props): ReactNode {
+export const Cover = memo(function Cover({ picture, size, style }: Props): ReactNode {
   const styles = useStyles();
   const source = useGuideSource().picture(picture, size);
   return (
@@ -24,7 +24,7 @@ export function Cover({ picture, size, style }: Props): ReactNode {
       <Image source={source} accessibilityLabel="" contentFit="cover" style={StyleSheet.absoluteFill} />
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   frame: { overflow: 'hidden', pointerEvents: 'none', backgroundColor: colors.hairline },

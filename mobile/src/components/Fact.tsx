@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -10,7 +10,7 @@ interface Props {
 }
 
 /** A label over its value. In a `Cluster`, up to three share a line. */
-export function Fact({ icon, label, value }: Props): ReactNode {
+export const Fact = memo(function Fact({ icon, label, value }: Props): ReactNode {
   return (
     <View accessible style={styles.fact}>
       <Icon name={icon} size={22} color="accent" />
@@ -22,7 +22,7 @@ export function Fact({ icon, label, value }: Props): ReactNode {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fact: {

@@ -1,5 +1,5 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsCramped } from '../hooks/useIsCramped';
@@ -13,7 +13,7 @@ import { Text } from './Text';
 
 const MAX_TEXT_SCALE = 1.3;
 
-export function Header({ title }: { title: string }): ReactNode {
+export const Header = memo(function Header({ title }: { title: string }): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -60,7 +60,7 @@ export function Header({ title }: { title: string }): ReactNode {
       )}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   bar: {

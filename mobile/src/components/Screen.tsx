@@ -1,14 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { Children, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, View, type RefreshControlProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsDrawn } from '../hooks/useIsDrawn';
+import { InViewFirst } from '../loading/InViewFirst';
 import { COLUMN, GUTTER, PAGE_COLUMN } from '../theme/tokens';
 import { themedStyles } from '../theme/useTheme';
 import { Header } from './Header';
 import { StorageNotice } from './StorageNotice';
-
-const BLOCKS_IN_VIEW = 5;
 
 interface Props {
   title: string;
@@ -19,15 +17,23 @@ interface Props {
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   refreshControl?: ReactElement<RefreshControlProps>;
+  /** How many children fill a phone's screen. They are drawn first, so that a long page answers a tap at once. */
+  blocksInView?: number;
   children: ReactNode;
 }
 
 /** Every screen's frame: the header, then a padded column that stays clear of the keyboard and the home bar. */
-export function Screen({ title, scroll = true, hero, footer, refreshControl, children }: Props): ReactNode {
+export function Screen({
+  title,
+  scroll = true,
+  hero,
+  footer,
+  refreshControl,
+  blocksInView = 5,
+  children,
+}: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  // The top of a long page is drawn first, so that it answers a tap at once.
-  const isWhole = useIsDrawn();
   const hasTabBar = useNavigation().getState()?.type === 'tab';
   return (
     <View style={[styles.page, !hasTabBar && { paddingBottom: insets.bottom }]}>
@@ -38,7 +44,7 @@ export function Screen({ title, scroll = true, hero, footer, refreshControl, chi
           <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" refreshControl={refreshControl}>
             {hero}
             <View style={styles.column}>
-              {Children.toArray(children).slice(0, isWhole ? undefined : BLOCKS_IN_VIEW)}
+              <InViewFirst count={blocksInView}>{children}</InViewFirst>
             </View>
           </ScrollView>
         ) : (

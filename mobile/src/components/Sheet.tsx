@@ -81,11 +81,11 @@ function SheetModal({ open, onClose, onHidden, title, subtitle, children }: Prop
   );
 }
 
-/** Costs nothing until it is first opened, as a screen may hold several. */
-export function Sheet(props: Props): ReactNode {
-  const [wasOpened, setWasOpened] = useState(false);
-  if (props.open && !wasOpened) setWasOpened(true);
-  return wasOpened && <SheetModal {...props} />;
+/** Costs nothing until it is first opened, and keeps what it showed while it slides away. */
+export function Sheet({ children, ...props }: Props): ReactNode {
+  const [shown, setShown] = useState<{ children: ReactNode }>();
+  if (props.open && (!shown || shown.children !== children)) setShown({ children });
+  return shown && <SheetModal {...props} {...shown} />;
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../theme/palettes';
 import { RADIUS } from '../theme/tokens';
@@ -13,7 +13,7 @@ interface Props {
 }
 
 /** A small tinted state, such as "Hours unverified". */
-export function Tag({ label, tone = 'warning', icon }: Props): ReactNode {
+export const Tag = memo(function Tag({ label, tone = 'warning', icon }: Props): ReactNode {
   const { colors } = useTheme();
   return (
     <View style={[styles.tag, { backgroundColor: colors[`${tone}Tint`] }]}>
@@ -23,7 +23,7 @@ export function Tag({ label, tone = 'warning', icon }: Props): ReactNode {
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tag: {

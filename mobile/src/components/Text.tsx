@@ -1,6 +1,6 @@
 import { writingDirection, type Language } from '@periyol/shared/rules/languages';
 import { memoize } from '@periyol/shared/rules/memoize';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { Text as NativeText, Platform, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 import { keepOrder } from '../i18n/keepOrder';
 import { useLanguage } from '../i18n/useLanguage';
@@ -55,7 +55,7 @@ export function useTextStyle({
   );
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant,
   color,
   align,
@@ -77,4 +77,4 @@ export function Text({
       {ordered?.text ?? children}
     </NativeText>
   );
-}
+});

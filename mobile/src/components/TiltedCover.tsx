@@ -1,11 +1,11 @@
 import { writingDirection } from '@periyol/shared/rules/languages';
 import type { Picture } from '@periyol/shared/schemas/basics';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useLanguage } from '../i18n/useLanguage';
 import { Cover } from './Cover';
 
 /** A thumbnail pushed past its card's bottom corner. The card clips it. */
-export function TiltedCover({
+export const TiltedCover = memo(function TiltedCover({
   picture,
   side,
   degrees,
@@ -30,4 +30,4 @@ export function TiltedCover({
       }}
     />
   );
-}
+});

@@ -1,7 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { writingDirection } from '@periyol/shared/rules/languages';
-import type { ComponentType, ReactNode } from 'react';
+import { memo, type ComponentType, type ReactNode } from 'react';
 import { Background } from '../background/Background';
 import { useLanguage } from '../i18n/useLanguage';
 import { useTheme } from '../theme/useTheme';
@@ -16,7 +16,7 @@ function entryId({ params }: { params?: object }): string | undefined {
   return params && 'id' in params ? String(params.id) : undefined;
 }
 
-export function Navigation(): ReactNode {
+export const Navigation = memo(function Navigation(): ReactNode {
   const { colors, scheme, reducedMotion } = useTheme();
   const theme = {
     ...DefaultTheme,
@@ -46,4 +46,4 @@ export function Navigation(): ReactNode {
       <Background />
     </NavigationContainer>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon, type IconName } from '../components/Icon';
 import { Tap } from '../components/Tap';
@@ -18,46 +18,60 @@ const ICONS: Record<keyof TabParams, IconName> = {
   Book: 'ticket-outline',
 };
 
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  name: keyof TabParams;
+  routeKey: string;
+  selected: boolean;
+}
+
+const Tab = memo(function Tab({ name, routeKey, selected, navigation }: TabProps): ReactNode {
+  const styles = useStyles();
+  const label = useTranslation().t(`common.tabs.${name}`);
+  const color = selected ? 'accent' : 'secondary';
+  const open = (): void => {
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    navigation.navigate(name);
+  };
+  return (
+    <Tap
+      role="tab"
+      aria-selected={selected}
+      aria-label={label}
+      depth={0.08}
+      onPress={open}
+      style={styles.tab}
+    >
+      <View style={[styles.icon, selected && styles.selected]}>
+        <Icon name={ICONS[name]} size={24} color={color} />
+      </View>
+      <Text
+        variant="caption"
+        color={color}
+        align="center"
+        numberOfLines={1}
+        allowFontScaling={false}
+        style={styles.label}
+      >
+        {label}
+      </Text>
+    </Tap>
+  );
+});
+
 /** Tabs take the width that their labels need: six equal ones would cut words off in most languages. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
-  const { t } = useTranslation();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map((route, index) => {
-        const name = route.name as keyof TabParams;
-        const selected = index === state.index;
-        const color = selected ? 'accent' : 'secondary';
-        const open = (): void => {
-          navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-          navigation.navigate(name);
-        };
-        return (
-          <Tap
-            key={name}
-            role="tab"
-            aria-selected={selected}
-            aria-label={t(`common.tabs.${name}`)}
-            depth={0.08}
-            onPress={open}
-            style={styles.tab}
-          >
-            <View style={[styles.icon, selected && styles.selected]}>
-              <Icon name={ICONS[name]} size={24} color={color} />
-            </View>
-            <Text
-              variant="caption"
-              color={color}
-              align="center"
-              numberOfLines={1}
-              allowFontScaling={false}
-              style={styles.label}
-            >
-              {t(`common.tabs.${name}`)}
-            </Text>
-          </Tap>
-        );
-      })}
+      {state.routes.map(({ key, name }, index) => (
+        <Tab
+          key={key}
+          name={name as keyof TabParams}
+          routeKey={key}
+          selected={index === state.index}
+          navigation={navigation}
+        />
+      ))}
     </View>
   );
 }

@@ -13,6 +13,7 @@ import { Screen } from '../../components/Screen';
 import { Tile } from '../../components/Tile';
 import { useListing } from '../../guide/useGuide';
 import { useGuideSearch } from '../../guide/useGuideSearch';
+import { useIsDrawn } from '../../hooks/useIsDrawn';
 import { dotted } from '../../i18n/dotted';
 import { useFormat } from '../../i18n/useFormat';
 import { useTranslation } from '../../i18n/useTranslation';
@@ -36,7 +37,7 @@ export function AddStopScreen({ route: { params }, navigation }: ScreenProps<'Ad
   const format = useFormat();
   const { guide, stay } = usePlanning();
   const listing = useListing();
-  const search = useGuideSearch();
+  const search = useGuideSearch(useIsDrawn());
   const routes = useRouteActions();
   const addFromGuide = useAddFromGuide();
   const route = useSavedRoute(routeId);
@@ -99,6 +100,8 @@ export function AddStopScreen({ route: { params }, navigation }: ScreenProps<'Ad
       <FlatList
         data={choices}
         keyExtractor={({ target }) => `${target.kind} ${target.id}`}
+        initialNumToRender={5}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
         ListHeaderComponent={header}

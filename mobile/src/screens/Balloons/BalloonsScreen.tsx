@@ -39,6 +39,7 @@ export function BalloonsScreen(): ReactNode {
   return (
     <Screen
       title={t('common.tabs.Balloons')}
+      blocksInView={3}
       refreshControl={usePullToRefresh(refresh)}
       hero={
         <Hero

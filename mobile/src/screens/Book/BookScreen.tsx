@@ -45,10 +45,10 @@ export function BookScreen(): ReactNode {
       setPickedIds((ids) => (ids.includes(id) ? ids.filter((each) => each !== id) : [...ids, id])),
     [],
   );
-  const chooseCategory = (chosen: OfferChoice['category']): void => {
-    setChoice({ ...choice, category: chosen });
+  const chooseCategory = useCallback((chosen: OfferChoice['category']) => {
+    setChoice((current) => ({ ...current, category: chosen }));
     list.current?.scrollToOffset({ offset: 0, animated: false });
-  };
+  }, []);
 
   const header = (
     <View style={styles.stack}>

@@ -1,6 +1,6 @@
 import type { OfferChoice } from '@periyol/shared/rules/chooseOffers';
 import { tourCategorySchema } from '@periyol/shared/schemas/advice';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { Chip, ChipGroup } from '../../components/Chip';
 import { Grid } from '../../components/Grid';
@@ -8,14 +8,16 @@ import { Heading } from '../../components/Heading';
 import { Tile } from '../../components/Tile';
 import { useGuide } from '../../guide/useGuide';
 import { useTranslation } from '../../i18n/useTranslation';
+import { InViewFirst } from '../../loading/InViewFirst';
 import { pastelOf } from '../../theme/palettes';
 import { useStyles } from './styles';
 
 const LINE_TILE_WIDTH = 168;
+const LINE_TILES_IN_VIEW = 3;
 
 type Category = OfferChoice['category'];
 
-export function CategoryChips({
+export const CategoryChips = memo(function CategoryChips({
   chosen,
   onChoose,
 }: {
@@ -35,9 +37,9 @@ export function CategoryChips({
       ))}
     </ChipGroup>
   );
-}
+});
 
-export function Categories({
+export const Categories = memo(function Categories({
   inOneLine,
   onChoose,
 }: {
@@ -68,11 +70,11 @@ export function Categories({
           style={styles.line}
           contentContainerStyle={styles.lineContent}
         >
-          {tiles}
+          <InViewFirst count={LINE_TILES_IN_VIEW}>{tiles}</InViewFirst>
         </ScrollView>
       ) : (
         <Grid>{tiles}</Grid>
       )}
     </>
   );
-}
+});

@@ -10,6 +10,7 @@ import { useGestureWarmUp } from '../../gestures';
 import { useGuide } from '../../guide/useGuide';
 import { dotted } from '../../i18n/dotted';
 import { useTranslation } from '../../i18n/useTranslation';
+import { BelowFold } from '../../loading/BelowFold';
 import type { ScreenProps } from '../../navigation/types';
 import { DayMapPreview } from '../../planner/DayMapPreview';
 import { DayTotals } from '../../planner/DayTotals';
@@ -38,6 +39,7 @@ export function ReadyPlanScreen({ route: { params }, navigation }: ScreenProps<'
   return (
     <Screen
       title={t('planner.readyMade')}
+      blocksInView={2}
       hero={
         <Hero
           picture={plan.picture}
@@ -62,23 +64,25 @@ export function ReadyPlanScreen({ route: { params }, navigation }: ScreenProps<'
         <Card key={dayIndex} title={wording.day(dayIndex)}>
           <DayTotals day={day} />
           <DayMapPreview title={wording.day(dayIndex)} day={day} />
-          {day.visits.map((visit, index) => {
-            const { stop, place } = visit;
-            const site =
-              place ?? guide.regions.find(({ id }) => stop.kind === 'place' && id === stop.placeId);
-            return (
-              site && (
-                <SiteRow
-                  key={index}
-                  picture={site.picture}
-                  title={site.names}
-                  caption={dotted(String(index + 1), wording.span(visit))}
-                  endIcon="chevron-right"
-                  onPress={() => navigation.navigate(place ? 'Place' : 'Region', { id: site.id })}
-                />
-              )
-            );
-          })}
+          <BelowFold>
+            {day.visits.map((visit, index) => {
+              const { stop, place } = visit;
+              const site =
+                place ?? guide.regions.find(({ id }) => stop.kind === 'place' && id === stop.placeId);
+              return (
+                site && (
+                  <SiteRow
+                    key={index}
+                    picture={site.picture}
+                    title={site.names}
+                    caption={dotted(String(index + 1), wording.span(visit))}
+                    endIcon="chevron-right"
+                    onPress={() => navigation.navigate(place ? 'Place' : 'Region', { id: site.id })}
+                  />
+                )
+              );
+            })}
+          </BelowFold>
         </Card>
       ))}
       {plan.tips.length > 0 && (

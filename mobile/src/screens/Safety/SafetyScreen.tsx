@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { Spinner } from '../../components/Spinner';
 import { useGuide } from '../../guide/useGuide';
 import { useTranslation } from '../../i18n/useTranslation';
+import { BelowFold } from '../../loading/BelowFold';
 import { Boundary } from '../../loading/Boundary';
 import { LostCard } from './LostCard';
 import { Notice } from '../../components/Notice';
@@ -39,10 +40,12 @@ export function SafetyScreen(): ReactNode {
       <Boundary loading={<Spinner />} failed={failed}>
         <LostCard />
       </Boundary>
-      <Boundary failed={failed}>
-        <HelpPhrases />
-        <AdviceCard topic="safety" />
-      </Boundary>
+      <BelowFold>
+        <Boundary failed={failed}>
+          <HelpPhrases />
+          <AdviceCard topic="safety" />
+        </Boundary>
+      </BelowFold>
     </Screen>
   );
 }

@@ -13,7 +13,7 @@ import { DataSettings } from './DataSettings';
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactNode {
   const { t } = useTranslation();
   return (
-    <Screen title={t('settings.title')}>
+    <Screen title={t('settings.title')} blocksInView={1}>
       <Preferences />
       <AlertSettings />
       <PackCard placement="settings" />

@@ -45,7 +45,7 @@ export function ToolsScreen(): ReactNode {
   };
 
   return (
-    <Screen title={t('common.tabs.Tools')}>
+    <Screen title={t('common.tabs.Tools')} blocksInView={4}>
       <LargeCard
         title={t('tools.menu.title')}
         status={t('tools.worksOffline')}
