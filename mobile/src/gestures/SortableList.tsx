@@ -1,15 +1,16 @@
 import {
+  useCallback,
   useState,
   type ComponentProps,
   type ComponentType,
   type PropsWithChildren,
-  type ReactElement,
   type ReactNode,
 } from 'react';
 import { Platform, StyleSheet, View, type FlatListProps, type StyleProp, type ViewStyle } from 'react-native';
-import DraggableFlatList from 'react-native-draggable-flatlist';
+import DraggableFlatList, { type RenderItem } from 'react-native-draggable-flatlist';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SwipeRow } from 'react-native-swipe-list-view';
+import useLatestCallback from 'use-latest-callback';
 
 const REMOVING_DISTANCE = 110;
 // The default spring holds a dropped row for 600 ms before the new order is reported.
@@ -31,9 +32,10 @@ interface Props extends Pick<
   'ListHeaderComponent' | 'ListEmptyComponent' | 'ListFooterComponent' | 'contentContainerStyle'
 > {
   ids: string[];
+  /** Keep it the same between draws, or every row is drawn again. */
   renderRow: (id: string, state: RowState) => ReactNode;
   /** What a swipe uncovers. */
-  behindRow: ReactElement;
+  BehindRow: ComponentType;
   rowStyle: StyleProp<ViewStyle>;
   direction: 'ltr' | 'rtl';
   onLift: () => void;
@@ -41,12 +43,12 @@ interface Props extends Pick<
   onRemove: (id: string) => void;
 }
 
-interface RowProps extends Pick<Props, 'behindRow' | 'direction'> {
+interface RowProps extends Pick<Props, 'BehindRow' | 'direction'> {
   onSwipe: () => void;
   children: (isSwiping: boolean) => ReactNode;
 }
 
-function SwipeToRemove({ behindRow, direction, onSwipe, children }: RowProps): ReactNode {
+function SwipeToRemove({ BehindRow, direction, onSwipe, children }: RowProps): ReactNode {
   const [isSwiping, setIsSwiping] = useState(false);
   const isMirrored = direction === 'rtl';
   return (
@@ -65,7 +67,7 @@ function SwipeToRemove({ behindRow, direction, onSwipe, children }: RowProps): R
       restDisplacementThreshold={4}
       onRowDidClose={() => setIsSwiping(false)}
     >
-      {behindRow}
+      <View style={styles.fill}>{isSwiping && <BehindRow />}</View>
       <View>{children(isSwiping)}</View>
     </Swipeable>
   );
@@ -75,7 +77,7 @@ function SwipeToRemove({ behindRow, direction, onSwipe, children }: RowProps): R
 export function SortableList({
   ids,
   renderRow,
-  behindRow,
+  BehindRow,
   rowStyle,
   direction,
   onLift,
@@ -83,13 +85,24 @@ export function SortableList({
   onRemove,
   ...list
 }: Props): ReactNode {
+  const remove = useLatestCallback(onRemove);
+  const renderItem = useCallback<RenderItem<string>>(
+    ({ item: id, drag, isActive }) => (
+      <View style={rowStyle}>
+        <SwipeToRemove BehindRow={BehindRow} direction={direction} onSwipe={() => !isActive && remove(id)}>
+          {(isSwiping) => renderRow(id, { drag, isLifted: isActive, isSwiping })}
+        </SwipeToRemove>
+      </View>
+    ),
+    [rowStyle, BehindRow, direction, remove, renderRow],
+  );
   return (
     <GestureHandlerRootView style={styles.fill}>
       <DraggableFlatList
         {...list}
         data={ids}
         keyExtractor={(id) => id}
-        initialNumToRender={4}
+        initialNumToRender={2}
         activationDistance={10}
         animationConfig={DROP_SPRING}
         keyboardShouldPersistTaps="handled"
@@ -97,17 +110,7 @@ export function SortableList({
         containerStyle={styles.fill}
         onDragBegin={onLift}
         onDragEnd={({ data, from, to }) => from !== to && onReorder(data)}
-        renderItem={({ item: id, drag, isActive }) => (
-          <View style={rowStyle}>
-            <SwipeToRemove
-              behindRow={behindRow}
-              direction={direction}
-              onSwipe={() => !isActive && onRemove(id)}
-            >
-              {(isSwiping) => renderRow(id, { drag, isLifted: isActive, isSwiping })}
-            </SwipeToRemove>
-          </View>
-        )}
+        renderItem={renderItem}
       />
     </GestureHandlerRootView>
   );

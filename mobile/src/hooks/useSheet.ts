@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import type { SheetControl } from '../components/Sheet';
 
 export interface SheetState<Subject> {
@@ -24,7 +24,7 @@ export function useSheet<Subject = void>(): SheetState<Subject> {
     subject,
     wasShown: open !== undefined,
     control: { open: open === true, onClose, onHidden },
-    show: (next) => setState({ open: true, subject: next }),
+    show: useCallback((next) => setState({ open: true, subject: next }), []),
     closeThen(next) {
       afterwards.current = next;
       onClose();

@@ -1,8 +1,9 @@
 import type { Leg, TimedVisit } from '@periyol/shared/rules/planner/daySchedule';
 import { writingDirection } from '@periyol/shared/rules/languages';
 import { putStop, removeStop, reorderDay } from '@periyol/shared/rules/planner/routeEdits';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { DirectionsSheet } from '../../components/DirectionsSheet';
 import { EmptyState } from '../../components/EmptyState';
 import { Icon } from '../../components/Icon';
@@ -11,15 +12,16 @@ import { useToast } from '../../components/Toast';
 import { SortableList } from '../../gestures';
 import type { RowState } from '../../gestures/SortableList';
 import { useHaptics } from '../../hooks/useHaptics';
-import { useSheet } from '../../hooks/useSheet';
+import { useSheet, type SheetState } from '../../hooks/useSheet';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useTranslation } from '../../i18n/useTranslation';
-import { useSchedule } from '../../planner/usePlanning';
+import { BelowFold } from '../../loading/BelowFold';
+import { useDaySchedule } from '../../planner/usePlanning';
 import { useRouteActions } from '../../planner/useRoutes';
 import { useWording } from '../../planner/useWording';
 import { DayFooter } from './DayFooter';
 import { DayHeader } from './DayHeader';
-import type { Editor } from './editor';
+import { VisitsContext, type Editor } from './editor';
 import { LegSheet } from './LegSheet';
 import { LegStrip } from './LegStrip';
 import { MinutesSheet } from './MinutesSheet';
@@ -27,6 +29,19 @@ import { StayLine } from './StayLine';
 import { StopCard } from './StopCard';
 import { StopSheet } from './StopSheet';
 import { useStyles } from './styles';
+
+function DeleteHint(): ReactNode {
+  const styles = useStyles();
+  const { t } = useTranslation();
+  return (
+    <View aria-hidden style={styles.behindCard}>
+      <Icon name="trash-can-outline" color="danger" />
+      <Text variant="label" color="danger">
+        {t('common.delete')}
+      </Text>
+    </View>
+  );
+}
 
 export function DayEditor({
   route,
@@ -42,8 +57,23 @@ export function DayEditor({
   const routes = useRouteActions();
   const [stopSheet, minutesSheet] = [useSheet<TimedVisit>(), useSheet<TimedVisit>()];
   const [legSheet, directions] = [useSheet<Leg>(), useSheet<Leg>()];
-  const day = useSchedule(route)[dayIndex];
-  if (!day) return null;
+  const day = useDaySchedule(route, dayIndex);
+  const { visits, wayBack, stay } = day;
+  const ids = visits.map(({ stop }) => stop.id);
+
+  const showIn = (sheet: SheetState<TimedVisit>, id: string): void => {
+    const visit = visits[ids.indexOf(id)];
+    if (visit) sheet.show(visit);
+  };
+  const onOptions = useLatestCallback((id: string) => showIn(stopSheet, id));
+  const onMinutes = useLatestCallback((id: string) => showIn(minutesSheet, id));
+  const [onLeg, onDirections] = [legSheet.show, directions.show];
+  const renderStop = useCallback(
+    (id: string, row: RowState) => (
+      <StopCard id={id} {...row} {...{ onOptions, onMinutes, onLeg, onDirections }} />
+    ),
+    [onOptions, onMinutes, onLeg, onDirections],
+  );
 
   const edit: Editor['edit'] = (change) => routes.edit(route.id, change);
   const editWithUndo: Editor['editWithUndo'] = (message, change, undo) => {
@@ -51,8 +81,6 @@ export function DayEditor({
     toast({ message, action: { label: t('common.undo'), onPress: () => edit(undo) } });
   };
   const editor = { route, dayIndex, day, showDay, edit, editWithUndo };
-  const { visits, wayBack, stay } = day;
-  const ids = visits.map(({ stop }) => stop.id);
 
   const remove = (id: string): void => {
     const position = ids.indexOf(id);
@@ -64,48 +92,13 @@ export function DayEditor({
       (current) => putStop(current, stop, dayIndex, position),
     );
   };
-  const strip = (leg: Leg | null | undefined, isSwiping = false): ReactNode =>
-    leg && (
-      <LegStrip
-        leg={leg}
-        onPress={() => isSwiping || legSheet.show(leg)}
-        onDirections={() => isSwiping || directions.show(leg)}
-      />
-    );
-
-  const renderStop = (id: string, { drag, isLifted, isSwiping }: RowState): ReactNode => {
-    const index = ids.indexOf(id);
-    const [visit, next] = [visits[index], visits[index + 1]];
-    return (
-      visit && (
-        <StopCard
-          visit={visit}
-          number={index + 1}
-          freeAfter={next?.freeMinutes ?? 0}
-          isLifted={isLifted}
-          onDrag={drag}
-          onOptions={() => isSwiping || stopSheet.show(visit)}
-          onMinutes={() => isSwiping || minutesSheet.show(visit)}
-        >
-          {strip(next?.legIn)}
-        </StopCard>
-      )
-    );
-  };
 
   return (
-    <>
+    <VisitsContext value={visits}>
       <SortableList
         ids={ids}
         renderRow={renderStop}
-        behindRow={
-          <View aria-hidden style={styles.behindCard}>
-            <Icon name="trash-can-outline" color="danger" />
-            <Text variant="label" color="danger">
-              {t('common.delete')}
-            </Text>
-          </View>
-        }
+        BehindRow={DeleteHint}
         rowStyle={styles.section}
         contentContainerStyle={styles.list}
         direction={writingDirection(language)}
@@ -119,7 +112,7 @@ export function DayEditor({
               <StayLine
                 label={t('planner.stay.leave', { name: stay.name, time: wording.time(visits[0].leaveAt) })}
               >
-                {strip(visits[0].legIn)}
+                <LegStrip leg={visits[0].legIn} onPress={onLeg} onDirections={onDirections} />
               </StayLine>
             )}
           </View>
@@ -131,10 +124,12 @@ export function DayEditor({
               <StayLine
                 label={t('planner.stay.back', { name: wayBack.toName, time: wording.time(wayBack.arrival) })}
               >
-                {strip(wayBack)}
+                <LegStrip leg={wayBack} onPress={onLeg} onDirections={onDirections} />
               </StayLine>
             )}
-            <DayFooter editor={editor} />
+            <BelowFold key={dayIndex}>
+              <DayFooter editor={editor} />
+            </BelowFold>
           </View>
         }
       />
@@ -149,6 +144,6 @@ export function DayEditor({
           roughPin={directions.subject.endsAtRoughPin}
         />
       )}
-    </>
+    </VisitsContext>
   );
 }

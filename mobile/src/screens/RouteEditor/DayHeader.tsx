@@ -1,18 +1,17 @@
 import { addDay } from '@periyol/shared/rules/planner/routeEdits';
-import { MAX_DAYS } from '@periyol/shared/rules/planner/routeLimits';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Chip, ChipGroup } from '../../components/Chip';
-import { Cluster } from '../../components/Cluster';
-import { IconButton } from '../../components/IconButton';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
 import { useSheet } from '../../hooks/useSheet';
 import { useTranslation } from '../../i18n/useTranslation';
 import { DayTotals } from '../../planner/DayTotals';
 import { useWording } from '../../planner/useWording';
+import { DayChips } from './DayChips';
+import { DayToolbar } from './DayToolbar';
 import type { Editor } from './editor';
 import { RouteOptions } from './RouteOptions';
 import { ShareChoices } from './ShareChoices';
@@ -25,28 +24,21 @@ export function DayHeader({ editor }: { editor: Editor }): ReactNode {
   const wording = useWording();
   const [options, share] = [useSheet(), useSheet()];
   const { route, dayIndex, day, showDay, edit } = editor;
-
-  const appendDay = (): void => {
+  const onChoose = useLatestCallback(showDay);
+  const appendDay = useLatestCallback(() => {
     edit(addDay);
     showDay(route.days.length);
-  };
+  });
 
   return (
     <>
-      <ChipGroup label={t('planner.days', { count: route.days.length })}>
-        {route.days.map((_, index) => (
-          <Chip
-            key={index}
-            solid
-            label={wording.day(index, index === dayIndex ? day.date : null)}
-            chosen={index === dayIndex}
-            onPress={() => showDay(index)}
-          />
-        ))}
-        {route.days.length < MAX_DAYS && (
-          <IconButton kind="outlined" icon="plus" label={t('planner.addDay')} onPress={appendDay} />
-        )}
-      </ChipGroup>
+      <DayChips
+        count={route.days.length}
+        chosen={dayIndex}
+        date={day.date}
+        onChoose={onChoose}
+        onAdd={appendDay}
+      />
       <Card style={styles.totals}>
         <DayTotals day={day}>
           {!day.date && (
@@ -57,21 +49,11 @@ export function DayHeader({ editor }: { editor: Editor }): ReactNode {
             />
           )}
         </DayTotals>
-        <Cluster style={styles.toolbar}>
-          <Button
-            kind="plain"
-            icon="clock-outline"
-            label={t('planner.startsAt', { time: route.days[dayIndex]?.startTime })}
-            onPress={() => options.show()}
-          />
-          <Button kind="plain" icon="share-variant" label={t('common.share')} onPress={() => share.show()} />
-          <IconButton
-            color="accent"
-            icon="dots-horizontal"
-            label={t('planner.options')}
-            onPress={() => options.show()}
-          />
-        </Cluster>
+        <DayToolbar
+          startTime={route.days[dayIndex]?.startTime}
+          onOptions={options.show}
+          onShare={share.show}
+        />
       </Card>
       {day.isLong && <Notice icon="alert-outline" title={t('planner.longDay')} />}
 

@@ -15,8 +15,8 @@ import { useStyles } from './styles';
 
 interface Props {
   leg: Leg;
-  onPress: () => void;
-  onDirections: () => void;
+  onPress: (leg: Leg) => void;
+  onDirections: (leg: Leg) => void;
 }
 
 export function LegStrip({ leg, onPress, onDirections }: Props): ReactNode {
@@ -32,7 +32,7 @@ export function LegStrip({ leg, onPress, onDirections }: Props): ReactNode {
         <Tap
           aria-label={`${t(`common.mode.${leg.mode}`)}: ${duration}`}
           depth={0.015}
-          onPress={onPress}
+          onPress={() => onPress(leg)}
           style={[styles.stripPart, styles.line, styles.fill]}
         >
           <Icon name={TRAVEL_MODE_ICONS[leg.mode]} size={18} color="travel" />
@@ -41,7 +41,7 @@ export function LegStrip({ leg, onPress, onDirections }: Props): ReactNode {
           </Text>
           <Icon name="chevron-down" size={16} color="travel" />
         </Tap>
-        <Tap onPress={onDirections} style={[styles.stripPart, styles.line]}>
+        <Tap onPress={() => onDirections(leg)} style={[styles.stripPart, styles.line]}>
           <Text variant="caption" color="travel">
             {t('guide.directions.title')}
           </Text>

@@ -1,31 +1,36 @@
-import type { TimedVisit } from '@periyol/shared/rules/planner/daySchedule';
+import type { Leg, TimedVisit } from '@periyol/shared/rules/planner/daySchedule';
+import isEqual from 'fast-deep-equal';
 import type { TFunction } from 'i18next';
-import type { ReactNode } from 'react';
+import { memo, use, type ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
+import type { RowState } from '../../gestures/SortableList';
 import { dotted } from '../../i18n/dotted';
 import { useTranslation } from '../../i18n/useTranslation';
 import { StopWarnings } from '../../planner/StopWarnings';
 import { useWording } from '../../planner/useWording';
 import { useFormat } from '../../i18n/useFormat';
+import { VisitsContext } from './editor';
+import { LegStrip } from './LegStrip';
 import { useStyles } from './styles';
 
 const LEAST_FREE_MINUTES = 10;
 
-interface Props {
-  visit: TimedVisit;
-  number: number;
+interface StopActions {
+  onOptions: (stopId: string) => void;
+  onMinutes: (stopId: string) => void;
+  onLeg: (leg: Leg) => void;
+  onDirections: (leg: Leg) => void;
+}
+
+interface Props extends StopActions, RowState, Pick<TimedVisit, 'stop' | 'name' | 'warnings'> {
+  caption: string | null;
   freeAfter: number;
-  isLifted: boolean;
-  onDrag: () => void;
-  onOptions: () => void;
-  onMinutes: () => void;
-  /** The way on to the next stop. */
-  children: ReactNode;
+  legOut: Leg | null;
 }
 
 function captionOf({ stop, name, nameLocal, trailEnds }: TimedVisit, t: TFunction): string | null {
@@ -37,22 +42,36 @@ function captionOf({ stop, name, nameLocal, trailEnds }: TimedVisit, t: TFunctio
   return nameLocal === name ? null : nameLocal;
 }
 
-export function StopCard({
-  visit,
-  number,
+function NumberAndTimes({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
+  const wording = useWording();
+  const visits = use(VisitsContext);
+  const visit = visits.find(({ stop }) => stop.id === id);
+  return (
+    visit && (
+      <Text variant="caption" color={visit.stop.done ? 'success' : 'accent'}>
+        {dotted(String(visits.indexOf(visit) + 1), wording.span(visit), visit.stop.done && t('planner.done'))}
+      </Text>
+    )
+  );
+}
+
+// One edit shifts the times of every later stop, so those are kept out of what is compared.
+const UntimedCard = memo(function UntimedCard({
+  stop,
+  name,
+  caption,
+  warnings,
   freeAfter,
+  legOut,
+  drag,
   isLifted,
-  onDrag,
-  onOptions,
-  onMinutes,
-  children,
+  isSwiping,
+  ...actions
 }: Props): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const format = useFormat();
-  const wording = useWording();
-  const { stop, name } = visit;
-  const caption = captionOf(visit, t);
   const minutes = t('common.minutes', { minutes: stop.visitMinutes });
 
   return (
@@ -61,12 +80,10 @@ export function StopCard({
         <Tap
           accessibilityHint={t('planner.options')}
           depth={0.015}
-          onPress={onOptions}
+          onPress={() => isSwiping || actions.onOptions(stop.id)}
           style={styles.stopWords}
         >
-          <Text variant="caption" color={stop.done ? 'success' : 'accent'}>
-            {dotted(String(number), wording.span(visit), stop.done && t('planner.done'))}
-          </Text>
+          <NumberAndTimes id={stop.id} />
           <Text variant="row" style={stop.done && styles.ticked}>
             {name}
           </Text>
@@ -79,15 +96,15 @@ export function StopCard({
         <Button
           label={minutes}
           aria-label={`${t('planner.visit')}: ${minutes}`}
-          onPress={onMinutes}
+          onPress={() => isSwiping || actions.onMinutes(stop.id)}
           style={styles.minutes}
         />
         {/* A screen reader or a keyboard moves the stop from its options instead. */}
-        <Pressable aria-hidden tabIndex={-1} testID="drag-handle" onPressIn={onDrag} style={styles.handle}>
+        <Pressable aria-hidden tabIndex={-1} testID="drag-handle" onPressIn={drag} style={styles.handle}>
           <Icon name="drag" size={24} color="secondary" />
         </Pressable>
       </View>
-      {!stop.done && <StopWarnings warnings={visit.warnings} />}
+      {!stop.done && <StopWarnings warnings={warnings} />}
       {freeAfter >= LEAST_FREE_MINUTES && (
         <View style={styles.line}>
           <Icon name="timer-sand" size={16} color="secondary" />
@@ -96,7 +113,33 @@ export function StopCard({
           </Text>
         </View>
       )}
-      {children}
+      {legOut && (
+        <LegStrip
+          leg={legOut}
+          onPress={(leg) => isSwiping || actions.onLeg(leg)}
+          onDirections={(leg) => isSwiping || actions.onDirections(leg)}
+        />
+      )}
     </Card>
+  );
+}, isEqual);
+
+export function StopCard({ id, ...row }: { id: string } & StopActions & RowState): ReactNode {
+  const { t } = useTranslation();
+  const visits = use(VisitsContext);
+  const index = visits.findIndex(({ stop }) => stop.id === id);
+  const [visit, next] = [visits[index], visits[index + 1]];
+  return (
+    visit && (
+      <UntimedCard
+        {...row}
+        stop={visit.stop}
+        name={visit.name}
+        caption={captionOf(visit, t)}
+        warnings={visit.warnings}
+        freeAfter={next?.freeMinutes ?? 0}
+        legOut={next?.legIn ?? null}
+      />
+    )
   );
 }

@@ -1,5 +1,6 @@
-import type { DaySchedule } from '@periyol/shared/rules/planner/daySchedule';
+import type { DaySchedule, TimedVisit } from '@periyol/shared/rules/planner/daySchedule';
 import type { Route } from '@periyol/shared/schemas/route';
+import { createContext } from 'react';
 import type { RouteChange } from '../../planner/useRoutes';
 
 /** The day on screen and the ways to change it, as every part of the editor gets them. */
@@ -12,3 +13,6 @@ export interface Editor {
   /** Undo is the opposite edit rather than an old copy, so that it spares whatever was changed since. */
   editWithUndo: (message: string, change: RouteChange, undo: RouteChange) => void;
 }
+
+/** Reaches each row past the list, which would otherwise redraw all of them at every edit. */
+export const VisitsContext = createContext<TimedVisit[]>([]);
