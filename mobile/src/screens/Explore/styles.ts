@@ -3,7 +3,8 @@ import { themedStyles } from '../../theme/useTheme';
 
 export const useStyles = themedStyles((colors) => ({
   content: { paddingBottom: 32 },
-  controls: { ...COLUMN, gap: 12, padding: GUTTER, paddingBottom: 7 },
+  searchRow: { ...COLUMN, padding: GUTTER, paddingBottom: 5 },
+  chipsRow: { ...COLUMN, paddingHorizontal: GUTTER, paddingVertical: 7 },
   row: { ...COLUMN, paddingHorizontal: GUTTER, paddingVertical: 5 },
   end: { ...COLUMN, gap: 12, paddingHorizontal: GUTTER, paddingTop: 12 },
   search: {
