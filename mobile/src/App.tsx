@@ -1,8 +1,9 @@
-import { useDeferredValue, useReducer, useState, type ReactNode } from 'react';
+import { Activity, useDeferredValue, useReducer, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Mirrored } from './components/Mirrored';
 import { ToastHost } from './components/Toast';
+import { useIsDrawn } from './hooks/useIsDrawn';
 import { translatorFor } from './i18n/translator';
 import { LanguageContext } from './i18n/useLanguage';
 import { useLoaded } from './loading/arrivals';
@@ -16,9 +17,22 @@ import { startUp } from './services/startUp';
 import { useSetting } from './stores/settings';
 import { ThemeProvider } from './theme/ThemeProvider';
 
+/** Explore is prepared out of sight while the visitor reads First run. */
+function FirstRunOrTabs(): ReactNode {
+  const firstRunDone = useSetting('firstRunDone');
+  const isDrawn = useIsDrawn();
+  return (
+    <>
+      {!firstRunDone && <FirstRunScreen />}
+      <Activity mode={firstRunDone ? 'visible' : 'hidden'}>
+        {(firstRunDone || isDrawn) && <Navigation />}
+      </Activity>
+    </>
+  );
+}
+
 function Shell({ started }: { started: Promise<void> }): ReactNode {
   useLoaded(started);
-  const firstRunDone = useSetting('firstRunDone');
   // Deferred, so that the old language stays on screen while the new one loads.
   const language = useDeferredValue(useSetting('lang'));
   useLoaded(translatorFor(language));
@@ -33,7 +47,7 @@ function Shell({ started }: { started: Promise<void> }): ReactNode {
               </ScrollView>
             )}
           >
-            {firstRunDone ? <Navigation /> : <FirstRunScreen />}
+            <FirstRunOrTabs />
           </Boundary>
           <ToastHost />
         </Mirrored>

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { AfterFirstScreen } from '../loading/AfterFirstScreen';
 import { laterPart } from '../loading/laterPart';
-import { WarmUp } from './WarmUp';
 
 const CHORES = [
-  WarmUp,
+  laterPart('WarmUp'),
   laterPart('AlertUpkeep'),
   laterPart('PackUpkeep'),
   laterPart('RateUpkeep'),

@@ -3,15 +3,32 @@ import { useGuideSource } from '../guide/useGuide';
 import { useLanguage } from '../i18n/useLanguage';
 import { stackScreens } from '../navigation/screens';
 import { lazyTabs } from '../navigation/screens/tabs';
+import { useServices } from '../services/context';
+import { aiChatStore } from '../stores/aiChat';
+import type { StoreDefinition } from '../stores/defineStore';
+import { mapStore } from '../stores/map';
+import { stayStore } from '../stores/stay';
+import { toolChoicesStore } from '../stores/toolChoices';
+import { translationsStore } from '../stores/translations';
 
-/** Loads the guide and then the screens, likeliest first, one in each idle moment. */
+// What a screen would otherwise wait for behind a spinner.
+const ADAPTERS = ['location', 'googleMap', 'datePicker', 'photos', 'speechRecognition'] as const;
+const STORES = [stayStore, mapStore, toolChoicesStore, translationsStore, aiChatStore];
+
+/** Loads the guide, the screens and what they read, likeliest first, one in each idle moment. */
 export function WarmUp(): null {
+  const { stores, loadAdapter } = useServices();
   const source = useGuideSource();
   const language = useLanguage();
   useEffect(() => {
     const { Safety, Place } = stackScreens;
     const screens = [Safety, Place, ...Object.values(lazyTabs), ...Object.values(stackScreens)];
-    const loads = [(): Promise<unknown> => source.guide(language), ...screens.map(({ preload }) => preload)];
+    const loads: (() => Promise<unknown>)[] = [
+      () => source.guide(language),
+      ...STORES.map((store) => () => stores.open(store as StoreDefinition<unknown>).loaded),
+      ...screens.map(({ preload }) => preload),
+      ...ADAPTERS.map((name) => () => loadAdapter(name)),
+    ];
     const loadNext = (): void => {
       // A screen whose load fails says so when it is opened.
       requestIdleCallback(
@@ -23,6 +40,6 @@ export function WarmUp(): null {
     };
     loadNext();
     return () => void loads.splice(0);
-  }, [source, language]);
+  }, [stores, loadAdapter, source, language]);
   return null;
 }

@@ -4,6 +4,7 @@ export { AlertUpkeep } from '../background/AlertUpkeep';
 export { DeletionUpkeep } from '../background/DeletionUpkeep';
 export { PackUpkeep } from '../background/PackUpkeep';
 export { RateUpkeep } from '../background/RateUpkeep';
+export { WarmUp } from '../background/WarmUp';
 export { PackCard } from '../components/pack/PackCard';
 export { CurrencySheet } from '../components/preferences/CurrencySheet';
 export { AboutScreen } from '../screens/About/AboutScreen';
