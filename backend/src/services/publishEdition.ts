@@ -10,7 +10,7 @@ import { storeGuideParts, storeTilesPart } from './pack/parts';
 
 type Publisher = Pick<Context, 'db' | 'clock' | 'settings'>;
 
-const LOCK = 'publishing';
+export const PUBLISHING_LOCK = 'publishing';
 
 function validateGuide(candidate: unknown): Guide {
   const result = publishableGuideSchema.safeParse(candidate);
@@ -33,7 +33,7 @@ export async function publishEdition(
   draft: { guide: unknown; publishedBy: string; note: string },
 ): Promise<Edition> {
   const guide = validateGuide(draft.guide);
-  return withLock(db, LOCK, async (tx) => {
+  return withLock(db, PUBLISHING_LOCK, async (tx) => {
     const previous = await currentEdition(tx);
     const parts = await storeGuideParts(tx, guide);
     const tiles =
@@ -52,7 +52,7 @@ export async function publishEdition(
 
 /** Publishes the current guide again with the tiles on disk. Gives undefined if it has them already. */
 export function publishTiles({ db, clock, settings }: Publisher): Promise<Edition | undefined> {
-  return withLock(db, LOCK, async (tx) => {
+  return withLock(db, PUBLISHING_LOCK, async (tx) => {
     const previous = await currentEdition(tx);
     const guide = previous && (await editionGuide(tx, previous.number));
     if (!previous || !guide) throw new ServiceError('no_data', 'Publish the guide before its map tiles.');

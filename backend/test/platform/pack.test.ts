@@ -4,10 +4,13 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { readGuide } from '@periyol/content/readGuide';
 import { findPart } from '@periyol/shared/rules/guide/packLayout';
+import { DAY_MS } from '@periyol/shared/rules/plainDate';
 import { packManifestSchema } from '@periyol/shared/schemas/pack';
 import { strFromU8, unzipSync } from 'fflate';
 import { afterAll, expect, test } from 'vitest';
+import { expireOldData } from '../../src/jobs/expiry';
 import { putBlob, sha256 } from '../../src/services/blobs';
+import { restoreEdition } from '../../src/services/editing/publishing';
 import { currentGuide, editionGuide } from '../../src/services/editions';
 import { publishEdition, publishTiles } from '../../src/services/publishEdition';
 import { startTestBackend } from '../support';
@@ -134,4 +137,31 @@ test('a picture that does not exist is named', async () => {
 test('two publications at once become two editions', async () => {
   const [one, other] = await Promise.all([publish(), publish()]);
   expect(Math.abs(one.number - other.number)).toBe(1);
+});
+
+test('a replaced pack is served for a week more, and its edition can be restored after that', async () => {
+  const servedOf = async ({ packParts }) => {
+    await expireOldData(backend.context);
+    const replies = await Promise.all(packParts.map(({ hash }) => download(hash)));
+    return packParts.filter((_, index) => replies[index].statusCode === 200).map(({ name }) => name);
+  };
+  const wholePack = ['text', 'illustrations', 'photos', 'tiles'];
+  const hash = await putBlob(backend.db, Buffer.from('an old photo'), 'image/webp');
+  const old = await publish({
+    picture: { kind: 'photo', hash, thumbHash: hash, author: 'Ayşe', licence: 'CC0' },
+  });
+  backend.clock.advance(100 * DAY_MS);
+  expect(await servedOf(old)).toEqual(wholePack);
+
+  const live = await publish();
+  backend.clock.advance(7 * DAY_MS - 1);
+  expect(await servedOf(old)).toEqual(wholePack);
+
+  backend.clock.advance(1);
+  expect(await servedOf(old)).toEqual(['tiles']);
+  expect(await servedOf(live)).toEqual(['text', 'illustrations', 'tiles']);
+
+  await restoreEdition(backend.context, { number: old.number, liveNumber: live.number }, 'An editor');
+  expect((await latest()).parts).toEqual(old.packParts);
+  expect(await servedOf(old)).toEqual(wholePack);
 });
