@@ -4,6 +4,7 @@ import type { TestBackend } from '../../backend/test/support';
 import type { Controls, controls as previewControls } from '../../dev/controls';
 import type { StoreKey } from '../../mobile/src/stores/keys';
 import type { Settings } from '../../mobile/src/stores/settings';
+import { RETURNING_VISITOR } from './returningVisitor';
 import { saveScreenshot } from './screenshot';
 
 declare const periyolControls: typeof previewControls;
@@ -18,16 +19,6 @@ interface OpenOptions {
   /** What storage holds already: `{ version, data }`, or raw text. */
   stores?: Partial<Record<StoreKey, string | { version: number; data: unknown }>>;
 }
-
-const PAST_FIRST_RUN: Omit<Settings, 'installId'> = {
-  firstRunDone: true,
-  lang: 'en',
-  theme: 'system',
-  homeCurrency: 'EUR',
-  notifyEvening: false,
-  notifyMorning: false,
-  aiAgeConfirmed: null,
-};
 
 const storageKey = (store: string) => `periyol.${store}`;
 
@@ -56,7 +47,7 @@ export function createAppDriver(
     if (now) clock.set(now);
     const saved = {
       ...(!firstRun && {
-        settings: { version: 1, data: { installId: randomUUID(), ...PAST_FIRST_RUN, ...settings } },
+        settings: { version: 1, data: { ...RETURNING_VISITOR, installId: randomUUID(), ...settings } },
       }),
       ...stores,
     };

@@ -1,8 +1,9 @@
 import { configure, fireEventAsync, render, screen } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
+import { RETURNING_VISITOR } from '../../../test/support/returningVisitor';
 import { App } from '../../src/App';
 import { phone } from '../../src/device/phone';
-import { memoryStorage, RETURNING_VISITOR } from './memoryStorage';
+import { memoryStorage } from './memoryStorage';
 
 export { memoryStorage, RETURNING_VISITOR };
 
