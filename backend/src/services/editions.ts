@@ -6,6 +6,9 @@ import { editions } from '../models/editions';
 /** An edition without its guide, which is large. */
 export type Edition = Omit<typeof editions.$inferSelect, 'guide'>;
 
+/** Held by whoever changes drafts, editions or pack parts. */
+export const PUBLISHING_LOCK = 'publishing';
+
 const { guide: guideColumn, ...editionColumns } = getTableColumns(editions);
 const lastRead = new WeakMap<Database, { number: number; guide: Promise<Guide | undefined> }>();
 

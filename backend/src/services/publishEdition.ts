@@ -4,13 +4,11 @@ import type { Context } from '../core/context';
 import { withLock, type Database } from '../core/database';
 import { ServiceError } from '../core/errors';
 import { editions } from '../models/editions';
-import { currentEdition, editionGuide, type Edition } from './editions';
+import { currentEdition, editionGuide, PUBLISHING_LOCK, type Edition } from './editions';
 import { publishableGuideSchema } from './illustrations';
 import { storeGuideParts, storeTilesPart } from './pack/parts';
 
 type Publisher = Pick<Context, 'db' | 'clock' | 'settings'>;
-
-export const PUBLISHING_LOCK = 'publishing';
 
 function validateGuide(candidate: unknown): Guide {
   const result = publishableGuideSchema.safeParse(candidate);

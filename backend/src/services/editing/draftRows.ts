@@ -5,6 +5,7 @@ import { forgetCachedReplies } from '../../core/cachedReply';
 import type { Context } from '../../core/context';
 import { withLock, type Database } from '../../core/database';
 import { drafts, offers } from '../../models/drafts';
+import { PUBLISHING_LOCK } from '../editions';
 import { buildCollections, type Collections } from './mergeGuides';
 
 export type DraftRow = typeof drafts.$inferSelect;
@@ -28,7 +29,7 @@ export async function editAlone<T>(
   context: EditingContext,
   work: (alone: EditingContext) => Promise<T>,
 ): Promise<T> {
-  const result = await withLock(context.db, 'publishing', (db) => work({ ...context, db }));
+  const result = await withLock(context.db, PUBLISHING_LOCK, (db) => work({ ...context, db }));
   forgetCachedReplies(context.db);
   return result;
 }

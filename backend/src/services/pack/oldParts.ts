@@ -2,7 +2,7 @@ import { DAY_MS } from '@periyol/shared/rules/plainDate';
 import { and, eq, gte, lte, max, notInArray } from 'drizzle-orm';
 import { withLock, type Database } from '../../core/database';
 import { blobs, editions } from '../../models/editions';
-import { PUBLISHING_LOCK } from '../publishEdition';
+import { PUBLISHING_LOCK } from '../editions';
 import { PART_CONTENT_TYPE } from './archive';
 
 /** How long after its edition is replaced a download can still finish. */
