@@ -65,6 +65,32 @@ test('a download can be paused, and survives losing the signal', async ({ app, p
   await expect(page.getByText('Ready offline')).toBeVisible(INSTALL_TIME);
 });
 
+test('a download whose request died while the app was suspended carries on by itself', async ({
+  app,
+  page,
+}) => {
+  await page.clock.install();
+  await app.open();
+  await downloadUntilStalled(page);
+  for (const value of ['hidden', 'visible']) {
+    await page.evaluate((visibility) => {
+      Object.defineProperty(document, 'visibilityState', { value: visibility, configurable: true });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, value);
+  }
+  await page.clock.fastForward('00:20');
+  await expect(page.getByText('Ready offline')).toBeVisible(INSTALL_TIME);
+});
+
+test('a download that stalls in front of the visitor waits to be tried again', async ({ app, page }) => {
+  await page.clock.install();
+  await app.open();
+  await downloadUntilStalled(page);
+  await page.clock.fastForward('00:20');
+  await expect(button(page, 'Try again')).toBeVisible();
+  expect(chunkRequests(app)).toHaveLength(3);
+});
+
 test('a full phone is told so before anything is downloaded', async ({ app, page }) => {
   await app.open({ controls: { storageFull: true } });
   await button(page, 'Settings').click();

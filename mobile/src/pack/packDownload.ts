@@ -29,6 +29,7 @@ export const packDownloadOf = perApp((services) => {
   const state = createStore<DownloadState>(() => ({ status: 'idle' }));
   let attempt = new AbortController();
   let finished = Promise.resolve();
+  let isWakingUp = false;
 
   function readPart(hash: string, start: number, end: number): Promise<FileSlice> {
     return queries.fetchQuery({
@@ -39,6 +40,7 @@ export const packDownloadOf = perApp((services) => {
   }
 
   async function run(signal: AbortSignal): Promise<void> {
+    isWakingUp = false;
     try {
       await installPack(await queries.fetchQuery(latestPackQuery(services)), {
         files: await services.loadAdapter('packFiles'),
@@ -46,13 +48,16 @@ export const packDownloadOf = perApp((services) => {
         record,
         onProgress(progress) {
           if (signal.aborted) throw new Error('Paused');
+          isWakingUp = false;
           state.setState({ progress });
         },
         onSwapped: () => installedPackOf(services).reopen(),
       });
       state.setState({ status: 'idle' }, true);
     } catch (error) {
-      if (!signal.aborted) state.setState({ status: 'failed', error });
+      if (signal.aborted) return;
+      if (isWakingUp) return run(signal);
+      state.setState({ status: 'failed', error });
     }
   }
 
@@ -67,6 +72,12 @@ export const packDownloadOf = perApp((services) => {
 
   function resumeIfWanted(): void {
     void record.loaded.then(() => record.state.getState().wanted && start());
+  }
+
+  /** iOS reports a request that died during suspension only after it has said that the app is back. */
+  function wakeUp(): void {
+    isWakingUp = true;
+    resumeIfWanted();
   }
 
   function pause(): void {
@@ -92,5 +103,5 @@ export const packDownloadOf = perApp((services) => {
     ).catch(() => undefined);
   }
 
-  return { state, start, resumeIfWanted, pause, cancel, abandon };
+  return { state, start, resumeIfWanted, wakeUp, pause, cancel, abandon };
 });

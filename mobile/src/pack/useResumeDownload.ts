@@ -6,12 +6,12 @@ import { packDownloadOf } from './packDownload';
 
 /** Carries an unfinished download on when the app starts, comes back to the front, or finds a signal again. */
 export function useResumeDownload(): void {
-  const { resumeIfWanted } = packDownloadOf(useServices());
+  const { resumeIfWanted, wakeUp } = packDownloadOf(useServices());
   const isOnline = useIsOnline();
   useEffect(() => {
     if (!isOnline) return;
     resumeIfWanted();
-    const subscription = AppState.addEventListener('change', (next) => next === 'active' && resumeIfWanted());
+    const subscription = AppState.addEventListener('change', (next) => next === 'active' && wakeUp());
     return () => subscription.remove();
-  }, [isOnline, resumeIfWanted]);
+  }, [isOnline, resumeIfWanted, wakeUp]);
 }
