@@ -1,4 +1,10 @@
+import { createRequire } from 'node:module';
+import { pin, routeOf } from '../packages/shared/test/planner/fixtures';
+import { expectStops, openRoute, tap } from './planner/steps';
 import { expect, test } from './support';
+
+// The app's workspace is CommonJS to Playwright, which finds no named exports in it.
+const { STORE_KEYS } = createRequire(import.meta.url)('../mobile/src/stores/keys.ts');
 
 async function addReadyPlan(app, page) {
   await app.openTab('Plan');
@@ -53,4 +59,98 @@ test('full storage is reported, and the change is saved once there is room', asy
   await page.getByRole('button', { name: 'Try again' }).click();
   await expect(page.getByRole('alert')).toHaveCount(0);
   expect(JSON.stringify(await app.stored('routes'))).toContain('classic-first-day');
+});
+
+test.describe('a saved route and the 112 button outlast', () => {
+  const trip = routeOf([[pin('Lookout', 38.64), pin('Chapel', 38.65)]]);
+  const routes = { version: 1, data: [trip] };
+  const damaged = (keys) => Object.fromEntries(keys.map((key) => [key, '{"version":1,"data":{"cut of']));
+
+  async function call112(app, page) {
+    await tap(page, 'Safety');
+    await tap(page, 'Call 112');
+    await expect.poll(app.handovers).toContainEqual({ kind: 'link', url: 'tel:112' });
+  }
+
+  async function expectTripAfterRestart(app, page) {
+    await app.restart();
+    await openRoute({ app, page });
+    await expectStops(page, ['Lookout', 'Chapel']);
+  }
+
+  test('full storage', async ({ app, page }) => {
+    await app.open({ stores: { routes }, controls: { storageFull: true } });
+    await addReadyPlan(app, page);
+    await expect(page.getByRole('alert')).toContainText('Your last change is not saved');
+    await expectTripAfterRestart(app, page);
+    await call112(app, page);
+  });
+
+  test('a kill during a write', async ({ app, page }) => {
+    await app.open({ stores: { routes } });
+    await page.evaluate(() => {
+      const { setItem } = Storage.prototype;
+      Storage.prototype.setItem = function (key, value) {
+        window.isKilled ||= key === 'periyol.routes';
+        if (!window.isKilled) setItem.call(this, key, value);
+      };
+    });
+    await addReadyPlan(app, page);
+    await page.waitForFunction(() => window.isKilled);
+    await expectTripAfterRestart(app, page);
+    expect(await app.stored('routes')).toEqual([trip]);
+    await call112(app, page);
+  });
+
+  test('damage to every other store', async ({ app, page }) => {
+    await app.open({ stores: { ...damaged(STORE_KEYS), routes } });
+    await tap(page, 'Start exploring');
+    await call112(app, page);
+    await expectTripAfterRestart(app, page);
+  });
+
+  test('damage to the routes, once they can be read again', async ({ app, page }) => {
+    await app.open({ stores: damaged(['routes']) });
+    await addReadyPlan(app, page);
+    await call112(app, page);
+    await page.evaluate((text) => (localStorage['periyol.routes'] = text), JSON.stringify(routes));
+    await expectTripAfterRestart(app, page);
+    expect(await app.stored('routes')).toMatchObject([{ sourcePlanId: 'classic-first-day' }, trip]);
+  });
+
+  for (const year of ['1970', '2106']) {
+    test(`a clock that says ${year}`, async ({ app, page }) => {
+      await app.open({ stores: { routes }, controls: { clockOffsetMs: Date.parse(year) - Date.now() } });
+      for (const tab of ['Balloons', 'Map', 'Book']) await app.openTab(tab);
+      await addReadyPlan(app, page);
+      await call112(app, page);
+
+      await app.setClock('2027-05-10T06:00:00Z');
+      await expectTripAfterRestart(app, page);
+      expect(await app.stored('routes')).toMatchObject([{ createdAt: expect.stringMatching(year) }, trip]);
+    });
+  }
+
+  test.describe(() => {
+    test.use({ expectedErrors: /broken on purpose/ });
+
+    test("a crash in the route's own screen", async ({ app, page }) => {
+      await app.open({ stores: { routes } });
+      await openRoute({ app, page });
+      await expectStops(page, ['Lookout', 'Chapel']);
+      await page.evaluate(() => {
+        const { map } = Array.prototype;
+        Array.prototype.map = function (...call) {
+          if (this.length === 2 && this[0]?.stops) throw new Error('broken on purpose');
+          return map.apply(this, call);
+        };
+      });
+      await tap(page, 'Add a day');
+      await tap(page, 'Call 112');
+      await expect.poll(app.handovers).toContainEqual({ kind: 'link', url: 'tel:112' });
+
+      await expectTripAfterRestart(app, page);
+      expect((await app.stored('routes'))[0].days).toHaveLength(2);
+    });
+  });
 });

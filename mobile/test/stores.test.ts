@@ -1,5 +1,7 @@
 import { describe, expect, test, vi } from 'vitest';
+import { routeOf } from '../../packages/shared/test/planner/fixtures';
 import { createStores } from '../src/stores/createStores';
+import { routesStore } from '../src/stores/routes';
 import { memoryStorage } from './support/memoryStorage';
 
 const names = {
@@ -80,6 +82,30 @@ describe('an unreadable value', () => {
     await open(storage).store.update(() => []);
     expect(await afterRestart(storage)).toEqual([]);
   });
+});
+
+test.each([
+  ['joining the spare routes to the others', 0],
+  ['clearing the spare ones', 1],
+  ['saving a new route', 2],
+])('a kill while %s leaves each saved route there once', async (_, changesBeforeKill) => {
+  const [first, spare, unsaved] = [routeOf([[]]), routeOf([[]]), routeOf([[]])];
+  const storage = memoryStorage({ routes: [first], 'routes.spare': [spare] });
+  const openRoutes = (changes) => createStores({ storage: { ...storage, ...changes } }).open(routesStore);
+
+  await new Promise((onKilled) => {
+    let left = changesBeforeKill;
+    const mortal =
+      (change) =>
+      (...call) =>
+        left-- > 0 ? change(...call) : new Promise(() => onKilled());
+    const routes = openRoutes({ setItem: mortal(storage.setItem), removeItem: mortal(storage.removeItem) });
+    void routes.update((saved) => [unsaved, ...saved]);
+  });
+
+  const restarted = openRoutes();
+  await restarted.loaded;
+  expect(restarted.state.getState()).toEqual([spare, first]);
 });
 
 test('a save refused by full storage is reported, stays in memory, and can be tried again', async () => {
