@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { repositoryPath } from '../dev/expo';
@@ -34,26 +34,50 @@ describe('the production bundle', () => {
   );
 });
 
+function printedBy(...command) {
+  const env = { ...process.env, ...STORE_BUILD, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+  return JSON.parse(execFileSync('npx', [...command, '--json'], { cwd: repositoryPath('mobile'), env }));
+}
+
+/** Gradle merges these into the manifest that `expo prebuild` writes. */
+function permissionsOfLinkedLibraries() {
+  const { modules } = printedBy('expo-modules-autolinking', 'resolve', '--platform', 'android');
+  const { dependencies } = printedBy(
+    'expo-modules-autolinking',
+    'react-native-config',
+    '--platform',
+    'android',
+  );
+  return [
+    ...modules.flatMap(({ projects = [] }) => projects),
+    ...Object.values(dependencies).flatMap(({ platforms }) => platforms.android ?? []),
+  ]
+    .map(({ sourceDir }) => join(sourceDir, 'src/main/AndroidManifest.xml'))
+    .filter(existsSync)
+    .flatMap((file) => [...readFileSync(file, 'utf8').matchAll(/<uses-permission[^>]*android:name="(.+?)"/g)])
+    .map(([, name]) => name);
+}
+
 describe('the native projects', () => {
   let android, ios;
   beforeAll(() => {
-    const env = { ...process.env, ...STORE_BUILD, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
-    const printed = execFileSync('npx', ['expo', 'config', '--type', 'introspect', '--json'], {
-      cwd: repositoryPath('mobile'),
-      env,
-    });
-    ({ android, ios } = JSON.parse(printed)._internal.modResults);
+    ({ android, ios } = printedBy('expo', 'config', '--type', 'introspect')._internal.modResults);
   });
 
-  test('ask Android for no background location and nothing unused', () => {
-    const asked = android.manifest.manifest['uses-permission'].filter(
-      ({ $ }) => $['tools:node'] !== 'remove',
-    );
-    expect(asked.map(({ $ }) => $['android:name'].replace('android.permission.', '')).sort()).toEqual([
+  test('ask Android for no background location and nothing unused, their libraries included', () => {
+    const asked = new Set(permissionsOfLinkedLibraries());
+    for (const { $ } of android.manifest.manifest['uses-permission']) {
+      if ($['tools:node'] === 'remove') asked.delete($['android:name']);
+      else asked.add($['android:name']);
+    }
+    expect([...asked].map((name) => name.replace('android.permission.', '')).sort()).toEqual([
       'ACCESS_COARSE_LOCATION',
       'ACCESS_FINE_LOCATION',
+      'ACCESS_NETWORK_STATE',
+      'CAMERA',
       'INTERNET',
-      'READ_EXTERNAL_STORAGE',
+      'POST_NOTIFICATIONS',
+      'RECEIVE_BOOT_COMPLETED',
       'RECORD_AUDIO',
       'VIBRATE',
       'WRITE_EXTERNAL_STORAGE',
