@@ -5,7 +5,7 @@ import type { Context } from '@periyol/backend/core/context';
 import { exitWithError, explainError, loadEnvironment } from '@periyol/backend/core/process';
 import { publishTiles } from '@periyol/backend/services/publishEdition';
 import { buildBackOffice } from './backOffice';
-import { developmentDatabaseUrl, ensureDatabase } from './database';
+import { developmentDatabaseUrl, ensureDatabase, refuseLiveDatabase } from './database';
 import { repositoryPath, startMetro } from './expo';
 import { copyOcrFiles } from './ocrFiles';
 import { TEST_EDITOR } from './seed/testEditor';
@@ -31,6 +31,7 @@ async function startBackendOrExplain(): Promise<Context | undefined> {
   try {
     const DATABASE_URL = developmentDatabaseUrl();
     await ensureDatabase(DATABASE_URL);
+    await refuseLiveDatabase(DATABASE_URL);
     const CORS_ORIGINS = `${appUrl},http://127.0.0.1:${ports.APP_PORT},${env.CORS_ORIGINS ?? ''}`;
     return await startBackend({ LOG_LEVEL: 'warn', ...env, DATABASE_URL, CORS_ORIGINS });
   } catch (error) {
