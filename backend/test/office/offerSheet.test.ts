@@ -41,6 +41,9 @@ test('a Turkish spreadsheet is read: byte-order mark, title row, semicolons and 
 });
 
 test.each([
+  { title: 'Sunset\nride\0' },
+  { operator: 'Örnek \tTur' },
+  { cancellation: 'Free\u00a0until the day before.' },
   { price: '₺1,250.50' },
   { price: '1\u00a0250,5' },
   { duration: '1:30' },

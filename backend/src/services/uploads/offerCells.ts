@@ -80,6 +80,10 @@ function dateReader(column: string[]): (cell: string) => string {
   };
 }
 
+function oneLine(cell: string): string {
+  return cell.replace(/\s+/g, ' ');
+}
+
 function english(cell: string): Text {
   return { en: cell.trim() };
 }
@@ -89,8 +93,8 @@ export type CellReaders = Record<keyof Offer, (cell: string) => unknown>;
 export function cellReaders(dateColumn: string[]): CellReaders {
   return {
     id: toSlug,
-    title: english,
-    operator: String,
+    title: (cell) => english(oneLine(cell)),
+    operator: oneLine,
     category: oneOf(CATEGORY_WORDS),
     tier: oneOf(TIER_WORDS),
     durationMinutes: readMinutes,

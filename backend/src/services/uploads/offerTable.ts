@@ -54,6 +54,11 @@ function decode(bytes: Uint8Array): string {
   }
 }
 
+/** Exports leave NULs, tabs and hard spaces in cells. Line breaks stay, since they separate items. */
+function tidyCell(cell: string): string {
+  return cell.replace(/(?!\n)[\s\p{Cc}]/gu, ' ').trim();
+}
+
 function columnsOf(cells: string[]): OfferTable['columns'] {
   return cells.map((cell) => COLUMN_BY_HEADING.get(headingKey(cell)));
 }
@@ -82,7 +87,7 @@ function checkColumns(columns: OfferTable['columns']): void {
 export function readOfferTable(bytes: Uint8Array): OfferTable {
   const text = decode(bytes).normalize().replace(/\r\n?/g, '\n');
   const { delimiter, index } = findHeader(text);
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, transform: (cell) => cell.trim() });
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter, transform: tidyCell });
   if (errors[0]) {
     throw new UnreadableFile(`Row ${(errors[0].row ?? 0) + 1} has a quotation mark that is not closed.`);
   }
