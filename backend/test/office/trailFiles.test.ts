@@ -102,6 +102,7 @@ test.each([
   ],
   ['only waypoints', gpx(points('wpt', SOUTH)), 'no track, route or line'],
   ['its end cut off', gpx(track(SOUTH, NORTH)).split('</trkseg>')[0] ?? '', 'cut short'],
+  ['a misspelt type', '{"type":"Linestring","coordinates":[[34.83,38.64],[34.83,38.65]]}', 'misspelt'],
   ['broken JSON', '{"type":"LineString","coordinates":[[34.8,', 'not valid GeoJSON'],
   ['KML in it', '<kml><Document/></kml>', 'export it again as GPX'],
   ['a ZIP in it', 'PK\u0003\u0004', 'export it again as GPX'],

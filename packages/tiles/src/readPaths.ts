@@ -1,43 +1,16 @@
 import { readFile, stat } from 'node:fs/promises';
-import * as z from 'zod/mini';
 import { isInGuideArea } from '@periyol/shared/rules/geo';
+import { linesInGeoJson } from '@periyol/shared/rules/geoJson';
 import type { MapFeature, Position } from './features';
 import { MapSourceError } from './MapSourceError';
 
 const MAX_MEGABYTES = 20;
 
-const lineSchema = z.array(z.tuple([z.number(), z.number()], z.unknown())).check(z.minLength(2));
-const partsSchema = z.array(z.unknown());
-const nodeSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('FeatureCollection'), features: partsSchema }),
-  z.object({ type: z.literal('GeometryCollection'), geometries: partsSchema }),
-  z.object({ type: z.literal('Feature'), geometry: z.unknown() }),
-  z.object({ type: z.literal('LineString'), coordinates: lineSchema }),
-  z.object({ type: z.literal('MultiLineString'), coordinates: partsSchema }),
-  z.object({ type: z.literal(['Point', 'MultiPoint', 'Polygon', 'MultiPolygon']) }),
-]);
-
-function linesOf(json: unknown): Position[][] {
-  const node = nodeSchema.parse(json);
-  switch (node.type) {
-    case 'FeatureCollection':
-      return node.features.flatMap(linesOf);
-    case 'GeometryCollection':
-      return node.geometries.flatMap(linesOf);
-    case 'Feature':
-      return node.geometry ? linesOf(node.geometry) : [];
-    case 'MultiLineString':
-      return node.coordinates.flatMap((coordinates) => linesOf({ type: 'LineString', coordinates }));
-    case 'LineString':
-      return [node.coordinates.map(([lon, lat]) => [lon, lat])];
-    default:
-      return [];
-  }
-}
-
 function parseLines(file: string, bytes: Uint8Array): Position[][] {
   try {
-    return linesOf(JSON.parse(new TextDecoder().decode(bytes)));
+    const lines = linesInGeoJson(JSON.parse(new TextDecoder().decode(bytes)));
+    if (lines.some(({ length }) => length < 2)) throw new RangeError('A line has too few points.');
+    return lines;
   } catch (cause) {
     const fault =
       cause instanceof SyntaxError
