@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, test, vi } from 'vitest';
 import { routeOf } from '../../packages/shared/test/planner/fixtures';
 import { createStores } from '../src/stores/createStores';
@@ -151,4 +152,23 @@ test('a wipe that fails part-way keeps the settings, and later changes are still
   expect(storage.read('settings')).toEqual({ firstRunDone: true });
   await add('B');
   expect(await afterRestart(storage)).toContain('B');
+});
+
+test('one damaged route hides none of the others, which can still be edited and deleted', async () => {
+  const [first, second] = [randomUUID(), randomUUID()].map((id) => ({ ...routeOf([[]]), id }));
+  const storage = memoryStorage({ routes: [first, { name: 'Damaged' }, second] });
+  const saved = storage.values.get('periyol.routes');
+  const start = async () => {
+    const stores = createStores({ storage, system: {} });
+    const routes = stores.open(routesStore);
+    await routes.loaded;
+    expect(stores.trouble.getState().unreadable).toBe(true);
+    return routes;
+  };
+
+  const routes = await start();
+  expect(routes.state.getState()).toEqual([first, second]);
+  await routes.update((list) => list.slice(1));
+  expect((await start()).state.getState()).toEqual([second]);
+  expect(storage.values.get('periyol.routes')).toBe(saved);
 });

@@ -22,8 +22,11 @@ export interface StoreReports {
   saved(succeeded: boolean): void;
 }
 
+type Reading<T> =
+  { status: 'empty' } | { status: 'read'; value: T } | { status: 'unreadable'; data: unknown };
+
 export function openStore<T>(
-  { key, version, initial, parse, merge }: StoreDefinition<T>,
+  { key, version, initial, parse, salvage, merge }: StoreDefinition<T>,
   { storage, system }: Pick<Device, 'storage' | 'system'>,
   report: StoreReports,
 ): OpenStore<T> {
@@ -34,17 +37,21 @@ export function openStore<T>(
   let savedValue: { value: T } | undefined;
   let writing = Promise.resolve(true);
 
-  async function read(slot: string): Promise<{ value: T } | 'empty' | 'unreadable'> {
+  async function read(slot: string): Promise<Reading<T>> {
+    let data: unknown;
     try {
       const text = await storage.getItem(slot);
-      if (text === null) return 'empty';
+      if (text === null) return { status: 'empty' };
       const stored = JSON.parse(text) as { version: number; data: unknown };
-      if (stored.version <= version) return { value: parse(stored.data, stored.version) };
+      if (stored.version <= version) {
+        data = stored.data;
+        return { status: 'read', value: parse(data, stored.version) };
+      }
     } catch {
       // Reported below, like a value from a later release.
     }
     report.unreadable();
-    return 'unreadable';
+    return { status: 'unreadable', data };
   }
 
   async function write(): Promise<boolean> {
@@ -68,13 +75,14 @@ export function openStore<T>(
 
   const loaded = loadOnce(async () => {
     const [main, spare] = await Promise.all([read(slots.main), read(slots.spare)]);
-    if (main !== 'unreadable') writableSlot = slots.main;
-    else if (spare !== 'unreadable') writableSlot = slots.spare;
+    if (main.status !== 'unreadable') writableSlot = slots.main;
+    else if (spare.status !== 'unreadable') writableSlot = slots.spare;
 
-    const found = [main, spare].flatMap((slot) => (typeof slot === 'object' ? [slot.value] : []));
+    const found = [main, spare].flatMap((slot) => (slot.status === 'read' ? [slot.value] : []));
     const join = (recovered: T, newer: T): T => merge?.(recovered, newer) ?? newer;
-    state.setState(found.length > 0 ? found.reduce(join) : initial(system), true);
-    const spareIsRedundant = typeof spare === 'object' && writableSlot === slots.main && (await save());
+    if (found.length > 0) state.setState(found.reduce(join), true);
+    else state.setState(salvage && main.status === 'unreadable' ? salvage(main.data) : initial(system), true);
+    const spareIsRedundant = spare.status === 'read' && writableSlot === slots.main && (await save());
     if (spareIsRedundant) await storage.removeItem(slots.spare).catch(() => report.saved(false));
     isLoaded = true;
   })();

@@ -7,6 +7,8 @@ export const routesStore = defineStore<Route[]>({
   version: 1,
   initial: () => [],
   parse: (data) => (data as unknown[]).map((route) => routeSchema.parse(route)),
+  salvage: (data) =>
+    Array.isArray(data) ? data.flatMap((route) => routeSchema.safeParse(route).data ?? []) : [],
   merge: (recovered, newer) => [
     ...newer,
     ...recovered.filter(({ id }) => !newer.some((route) => route.id === id)),
