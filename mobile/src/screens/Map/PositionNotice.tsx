@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { distanceKm, GOREME, isInGuideArea } from '@periyol/shared/rules/geo';
 import { istanbulTime } from '@periyol/shared/rules/istanbulTime';
+import { NoFixNotice } from '../../components/NoFixNotice';
 import { Notice } from '../../components/Notice';
 import { useLinks } from '../../hooks/useLinks';
 import type { Position } from '../../hooks/usePosition';
@@ -24,13 +25,7 @@ export function PositionNotice({ position }: { position: Position }): ReactNode 
     case 'searching':
       return <Notice tone="secondary" icon="crosshairs-question" title={t('safety.lost.searching')} />;
     case 'no-fix':
-      return (
-        <Notice
-          icon="crosshairs-question"
-          title={t('safety.lost.noFix')}
-          detail={t('safety.lost.noFixDetail')}
-        />
-      );
+      return <NoFixNotice />;
     case 'stale': {
       const { at } = position.fix;
       return (

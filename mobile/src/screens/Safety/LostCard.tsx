@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { NoFixNotice } from '../../components/NoFixNotice';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { useLinks } from '../../hooks/useLinks';
@@ -37,13 +38,7 @@ function Whereabouts({ position }: { position: Position }): ReactNode {
     case 'searching':
       return <Notice tone="travel" icon="crosshairs-question" title={t('safety.lost.searching')} />;
     case 'no-fix':
-      return (
-        <Notice
-          icon="crosshairs-question"
-          title={t('safety.lost.noFix')}
-          detail={t('safety.lost.noFixDetail')}
-        />
-      );
+      return <NoFixNotice />;
     case 'fresh':
     case 'stale':
       return <FixDetails fix={position.fix} now={position.now} />;
