@@ -110,3 +110,14 @@ test.describe('when a screen crashes', () => {
     await expect(page.getByRole('heading', { name: 'Uçhisar Castle' })).toBeVisible();
   });
 });
+
+test.describe("when the app's words fail to load", () => {
+  test.use({ expectedErrors: /Failed to load|Loading module/ });
+
+  test('112 can still be called', async ({ app, page }) => {
+    await page.route('**/js/web/en-*', (route) => route.abort());
+    await app.open();
+    await tap(page, '112');
+    await expect.poll(app.handovers).toEqual([{ kind: 'link', url: 'tel:112' }]);
+  });
+});

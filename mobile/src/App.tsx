@@ -1,6 +1,7 @@
 import { Activity, useDeferredValue, useReducer, useState, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { WordlessEmergencyButton } from './components/EmergencyButton';
 import { Mirrored } from './components/Mirrored';
 import { ToastHost } from './components/Toast';
 import { useIsDrawn } from './hooks/useIsDrawn';
@@ -61,7 +62,13 @@ function Launch({ restart, ...surroundings }: Surroundings & { restart: () => vo
   return (
     <ServicesContext value={services}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <Boundary>
+        <Boundary
+          failed={() => (
+            <View style={styles.crash}>
+              <WordlessEmergencyButton />
+            </View>
+          )}
+        >
           <Shell started={startUp(services)} />
         </Boundary>
       </SafeAreaProvider>

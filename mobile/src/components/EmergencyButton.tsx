@@ -10,20 +10,20 @@ import { Text } from './Text';
 
 const EMERGENCY_NUMBER = '112';
 
+function useDialler(): { dial: () => void; hasFailed: boolean } {
+  const { links } = useServices().device;
+  const [hasFailed, setFailed] = useState(false);
+  return { dial: () => void links.open(`tel:${EMERGENCY_NUMBER}`).catch(() => setFailed(true)), hasFailed };
+}
+
 /** Needs no store, guide or lazily loaded code, so that it works whatever else has failed. */
 export function EmergencyButton(): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
-  const { links } = useServices().device;
-  const [diallerFailed, setDiallerFailed] = useState(false);
+  const { dial, hasFailed } = useDialler();
   return (
     <>
-      <Tap
-        depth={0.015}
-        aria-label={t('safety.call')}
-        onPress={() => void links.open(`tel:${EMERGENCY_NUMBER}`).catch(() => setDiallerFailed(true))}
-        style={styles.button}
-      >
+      <Tap depth={0.015} aria-label={t('safety.call')} onPress={dial} style={styles.button}>
         <Icon name="phone" size={34} color="onDark" />
         <Text variant="display" color="onDark" align="center">
           {t('safety.call')}
@@ -32,7 +32,7 @@ export function EmergencyButton(): ReactNode {
           {t('safety.services')}
         </Text>
       </Tap>
-      {diallerFailed && (
+      {hasFailed && (
         <Card role="alert">
           <Text variant="row" align="center">
             {t('safety.dialByHand')}
@@ -53,6 +53,20 @@ export function EmergencyButton(): ReactNode {
         {t('safety.noDispatch')}
       </Text>
     </>
+  );
+}
+
+/** For when not even the app's words have loaded. The number reads the same in every language. */
+export function WordlessEmergencyButton(): ReactNode {
+  const styles = useStyles();
+  const { dial } = useDialler();
+  return (
+    <Tap depth={0.015} aria-label={EMERGENCY_NUMBER} onPress={dial} style={styles.button}>
+      <Icon name="phone" size={34} color="onDark" />
+      <Text variant="display" color="onDark">
+        {EMERGENCY_NUMBER}
+      </Text>
+    </Tap>
   );
 }
 
