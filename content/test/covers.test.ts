@@ -19,9 +19,8 @@ describe('covers', () => {
     expect(ids.filter((id) => !hasCover(id))).toEqual([]);
   });
 
-  it('gives each region, place, trail, dish, plan and tour its own picture', () => {
-    const { regions, places, trails, food, plans, tours } = guide;
-    const ids = illustrationsOf([regions, places, trails, food, plans, tours].flat());
+  it('gives each entry its own picture', () => {
+    const ids = illustrationsOf(Object.values(guide).flat());
     expect(new Set(ids).size).toBe(ids.length);
   });
 

@@ -5,7 +5,7 @@ import type { Guide } from '@periyol/shared/schemas/guide';
 import { CONTENT_FOLDER, writeGenerated } from './output';
 
 /** Pictures that screens use, and no entry does. */
-const SCREEN_COVERS = ['dawn-balloons', 'dawn-empty-sky'];
+const SCREEN_COVERS = ['dawn-balloons', 'dawn-empty-sky', 'museum-pass'];
 
 const photoFile = (hash: string): string => path.join(CONTENT_FOLDER, `photos/${hash}.webp`);
 

@@ -4,6 +4,7 @@ import { DRINKS } from './drinks';
 import { HEROES } from './heroes';
 import { MAINS } from './mains';
 import { MONUMENTS } from './monuments';
+import { MUSEUM_PASS } from './museumPass';
 import { MUSEUMS } from './museums';
 import { PLANS } from './plans';
 import { ROCKS } from './rocks';
@@ -22,7 +23,7 @@ const named = (prefix: string, scenes: Scenes): [string, Scene][] =>
   Object.entries(scenes).map(([id, drawing]) => [prefix + id, drawing]);
 
 export const SCENES = new Map([
-  ...named('', HEROES),
+  ...named('', { ...HEROES, ...MUSEUM_PASS }),
   ...named('regions-', { ...TOWNS, ...VILLAGES }),
   ...[ROCKS, VALLEYS, CHURCHES, MONUMENTS, MUSEUMS, UNDERGROUND, VIEWPOINTS].flatMap((family) =>
     named('places-', family),

@@ -1,17 +1,18 @@
+import type { Picture } from '@periyol/shared/schemas/basics';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
-import { EntryGone } from '../../components/entry/EntryPage';
+import { EntryGone, EntryPage } from '../../components/entry/EntryPage';
 import { FeeDetails } from '../../components/entry/FeeDetails';
 import { GoodToKnow } from '../../components/entry/GoodToKnow';
 import { RelatedEntries } from '../../components/entry/RelatedEntries';
 import { Fact } from '../../components/Fact';
-import { EntryWarnings, Provenance } from '../../components/Provenance';
-import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useGuide } from '../../guide/useGuide';
 import { useLinks } from '../../hooks/useLinks';
 import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
+
+const TICKETS: Picture = { kind: 'illustration', id: 'museum-pass' };
 
 export function MuseumPassScreen({ route }: ScreenProps<'MuseumPass'>): ReactNode {
   const { t } = useTranslation();
@@ -28,11 +29,11 @@ export function MuseumPassScreen({ route }: ScreenProps<'MuseumPass'>): ReactNod
     />
   );
   return (
-    <Screen title={t('guide.pass.title')}>
-      <Text role="heading" aria-level={2} variant="title">
-        {pass.names}
-      </Text>
-      <EntryWarnings entry={pass} />
+    <EntryPage
+      title={t('guide.pass.title')}
+      eyebrow={[t('explore.list.museums')]}
+      entry={{ ...pass, picture: TICKETS }}
+    >
       <Text variant="prose">{pass.description}</Text>
       <FeeDetails title={t('guide.pass.title')} fee={pass.price} fact={validity} />
       {officialUrl && (
@@ -52,7 +53,6 @@ export function MuseumPassScreen({ route }: ScreenProps<'MuseumPass'>): ReactNod
         title={t('guide.pass.reportedPlaces')}
         entries={{ places: places.filter((place) => place.museumPass === 'unknown' && place.passReported) }}
       />
-      <Provenance entry={pass} />
-    </Screen>
+    </EntryPage>
   );
 }
