@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { Bullets } from '../../components/Bullets';
 import { Card } from '../../components/Card';
-import { DAWN_BALLOONS } from '../../components/Cover';
-import { Hero } from '../../components/Hero';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { WelcomeHero } from '../../components/WelcomeHero';
 import { useLinks } from '../../hooks/useLinks';
 import { useTranslation } from '../../i18n/useTranslation';
 
@@ -24,17 +23,8 @@ const CREDITS = [
 export function AboutScreen(): ReactNode {
   const { t } = useTranslation();
   const links = useLinks();
-  const hero = (
-    <Hero
-      picture={DAWN_BALLOONS}
-      minHeight={220}
-      eyebrow={t('settings.welcome.eyebrow')}
-      title="Periyol"
-      caption={t('settings.welcome.tagline')}
-    />
-  );
   return (
-    <Screen title={t('settings.about.title')} hero={hero}>
+    <Screen title={t('settings.about.title')} hero={<WelcomeHero />}>
       <Text variant="prose">{t('settings.about.name')}</Text>
       <Card title={t('settings.about.factsTitle')}>
         <Bullets

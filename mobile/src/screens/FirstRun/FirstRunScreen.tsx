@@ -3,10 +3,9 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../components/Button';
-import { DAWN_BALLOONS } from '../../components/Cover';
-import { Hero } from '../../components/Hero';
 import { Preferences } from '../../components/preferences/Preferences';
 import { StorageNotice } from '../../components/StorageNotice';
+import { WelcomeHero } from '../../components/WelcomeHero';
 import { LazyPackCard } from '../../components/pack/LazyPackCard';
 import { useTranslation } from '../../i18n/useTranslation';
 import { AfterFirstScreen } from '../../loading/AfterFirstScreen';
@@ -26,13 +25,7 @@ export function FirstRunScreen(): ReactNode {
       <StatusBar style="light" />
       <View style={[styles.statusBar, { height: insets.top }]} />
       <ScrollView>
-        <Hero
-          picture={DAWN_BALLOONS}
-          minHeight={260}
-          eyebrow={t('settings.welcome.eyebrow')}
-          title="Periyol"
-          caption={t('settings.welcome.tagline')}
-        />
+        <WelcomeHero />
         <View style={styles.column}>
           <StorageNotice />
           <AfterFirstScreen>
