@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAP_COLOURS } from '@periyol/shared/rules/map/mapColours';
+import { useTabletScale } from '../../hooks/useTabletScale';
 import { Boundary } from '../../loading/Boundary';
 import { RADIUS } from '../../theme/tokens';
 import { themedStyles, useTheme } from '../../theme/useTheme';
@@ -12,6 +13,7 @@ import { useLayout } from './useLayout';
 
 interface Props extends Subject {
   label: string;
+  /** On a phone. */
   height?: number;
   onPress?: () => void;
 }
@@ -20,7 +22,10 @@ interface Props extends Subject {
 export function MapPreview({ label, height = 190, onPress, ...subject }: Props): ReactNode {
   const styles = useStyles();
   const [size, measure] = useLayout();
-  const style = [styles.frame, { height, backgroundColor: MAP_COLOURS[useTheme().scheme].ground }];
+  const style = [
+    styles.frame,
+    { height: height * useTabletScale(), backgroundColor: MAP_COLOURS[useTheme().scheme].ground },
+  ];
   const picture = (
     <View aria-hidden onLayout={measure} style={styles.picture}>
       <Boundary>{size && <StillMap {...subject} size={size} />}</Boundary>

@@ -1,3 +1,4 @@
+import { writingDirection } from '@periyol/shared/rules/languages';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
@@ -9,10 +10,14 @@ import { Tap } from '../../components/Tap';
 import { Text } from '../../components/Text';
 import { useGuide } from '../../guide/useGuide';
 import { useSpeak } from '../../hooks/useSpeak';
+import { scaleType, useTabletScale } from '../../hooks/useTabletScale';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
+import { TYPE_SCALE } from '../../theme/tokens';
 import { useStyles } from './styles';
+
+const STATEMENT_TYPE = { fontSize: 20, lineHeight: 28 };
 
 // None is green or red: the card passes on what the waiter said, and clears no dish.
 const ANSWERS = [
@@ -25,7 +30,9 @@ export function DietCardScreen({ route }: ScreenProps<'DietCard'>): ReactNode {
   const styles = useStyles();
   const { t } = useTranslation();
   const speak = useSpeak();
-  const readsTurkish = useLanguage() === 'tr';
+  const scale = useTabletScale();
+  const language = useLanguage();
+  const readsTurkish = language === 'tr';
   const card = useGuide().dietCards.find(({ id }) => id === route.params.id);
   const [given, setGiven] = useState<string>();
   if (!card) {
@@ -77,13 +84,16 @@ export function DietCardScreen({ route }: ScreenProps<'DietCard'>): ReactNode {
     </>
   );
 
+  // The waiter reads from the left, whichever way the app runs.
+  const align = writingDirection(language) === 'rtl' ? 'end' : 'start';
+  const forWaiter = { language: 'tr', align, maxFontSizeMultiplier: 1.4 } as const;
   return (
     <Screen title={card.title} footer={footer}>
       <View style={styles.placard}>
-        <Text variant="row" language="tr" maxFontSizeMultiplier={1.4} style={styles.statement}>
+        <Text {...forWaiter} variant="row" style={[styles.statement, scaleType(STATEMENT_TYPE, scale)]}>
           {card.statementTurkish}
         </Text>
-        <Text variant="figure" language="tr" maxFontSizeMultiplier={1.4} style={styles.question}>
+        <Text {...forWaiter} variant="figure" style={[styles.question, scaleType(TYPE_SCALE.figure, scale)]}>
           {card.questionTurkish}
         </Text>
       </View>

@@ -4,8 +4,10 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { useSpeak } from '../../hooks/useSpeak';
+import { scaleType, useTabletScale } from '../../hooks/useTabletScale';
 import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
+import { TYPE_SCALE } from '../../theme/tokens';
 import { useStyles } from './styles';
 
 const LONG_TEXT = 70;
@@ -15,15 +17,18 @@ export function ShowTurkishScreen({ route }: ScreenProps<'ShowTurkish'>): ReactN
   const styles = useStyles();
   const { t } = useTranslation();
   const speak = useSpeak();
+  const scale = useTabletScale();
   const { turkish, meaning, pronunciation, title = t('common.showThis') } = route.params;
+  const variant = turkish.length > LONG_TEXT ? 'hero' : 'display';
   return (
     <Screen title={title}>
       <View style={styles.placard}>
         <Text
-          variant={turkish.length > LONG_TEXT ? 'hero' : 'display'}
+          variant={variant}
           align="center"
           language="tr"
           maxFontSizeMultiplier={1.2}
+          style={scaleType(TYPE_SCALE[variant], scale)}
         >
           {turkish}
         </Text>

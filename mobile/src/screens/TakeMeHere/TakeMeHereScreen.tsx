@@ -16,10 +16,12 @@ import { useGuide } from '../../guide/useGuide';
 import { useLinks } from '../../hooks/useLinks';
 import { useSheet } from '../../hooks/useSheet';
 import { useSpeak } from '../../hooks/useSpeak';
+import { scaleType, useTabletScale } from '../../hooks/useTabletScale';
 import { useTranslation } from '../../i18n/useTranslation';
 import type { ScreenProps } from '../../navigation/types';
 import { stayStore } from '../../stores/stay';
 import { useStored } from '../../stores/useStored';
+import { TYPE_SCALE } from '../../theme/tokens';
 import { styles } from './styles';
 
 const REQUEST = 'Lütfen beni buraya götürün';
@@ -44,6 +46,7 @@ export function TakeMeHereScreen({ route: { params } }: ScreenProps<'TakeMeHere'
   const guide = useGuide();
   const stay = useStored(stayStore);
   const speak = useSpeak();
+  const scale = useTabletScale();
   const links = useLinks();
   const directions = useSheet();
   const destination = params ? siteDestination(params.placeId, guide) : stay && stayDestination(stay, guide);
@@ -57,18 +60,24 @@ export function TakeMeHereScreen({ route: { params } }: ScreenProps<'TakeMeHere'
 
   const { name, address, phone, point } = destination;
   const turkish = { language: 'tr', align: 'center', selectable: true } as const;
+  const figure = scaleType(TYPE_SCALE.figure, scale);
   return (
     <Screen title={t('planner.takeMeHere')}>
       <Card style={styles.card}>
         <Icon name="taxi" size={36} color="accent" />
-        <Text {...turkish} variant="figure" color="accent">
+        <Text {...turkish} variant="figure" color="accent" style={figure}>
           {REQUEST}
         </Text>
-        <Text {...turkish} variant="display" maxFontSizeMultiplier={1.3} style={styles.name}>
+        <Text
+          {...turkish}
+          variant="display"
+          maxFontSizeMultiplier={1.3}
+          style={[styles.name, scaleType(TYPE_SCALE.display, scale)]}
+        >
           {name}
         </Text>
         {[address, phone].filter(Boolean).map((line) => (
-          <Text key={line} {...turkish} variant="figure">
+          <Text key={line} {...turkish} variant="figure" style={figure}>
             {line}
           </Text>
         ))}
