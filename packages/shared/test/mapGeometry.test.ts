@@ -6,6 +6,7 @@ import { shownKind } from '../src/rules/map/mapLayers';
 import { clearTownNames, pinsWithRoom } from '../src/rules/map/mapLettering';
 import { fitCamera, fromScreen, tileOnScreen, tilesInView, toScreen } from '../src/rules/map/mercator';
 import { scaleBar } from '../src/rules/map/scaleBar';
+import { LONGEST_STEP, stepOffNames } from '../src/rules/map/stepOffNames';
 import { indexTiles, storedCover } from '../src/rules/map/tileIndex';
 
 const SEEDED = { seed: 11 };
@@ -118,5 +119,49 @@ describe('pins', () => {
       shownKind(castle, ['sunset']),
       shownKind(castle, ['atv']),
     ]).toEqual(['sight', 'sunset', undefined]);
+  });
+});
+
+describe('pins on a preview', () => {
+  const towns = [{ ...GOREME, nameLocal: 'Göreme' }];
+  const view = { ...GOREME, zoom: 12 };
+  const middle = toScreen(GOREME, view, SCREEN);
+  const pinAt = ([x, y]) => fromScreen({ x: middle.x + x, y: middle.y + y }, view, SCREEN);
+  const drawnAt = (spots, size = SCREEN) =>
+    stepOffNames(spots.map(pinAt), towns, view, size).map((pin) => {
+      const { x, y } = toScreen(pin, view, SCREEN);
+      return [Math.round(x) - middle.x, Math.round(y) - middle.y];
+    });
+
+  it("take the shortest step off a town's name", () => {
+    expect(drawnAt([[0, 0]])).toEqual([[0, -10]]);
+    expect(drawnAt([[37, 13]])).toEqual([[43, 13]]);
+    expect(drawnAt([[0, 27]])).toEqual([[0, 37]]);
+  });
+
+  it('step onto no other pin', () => {
+    const [[, y], other] = drawnAt([
+      [0, 11],
+      [0, -25],
+    ]);
+    expect([y, other]).toEqual([37, [0, -25]]);
+  });
+
+  it('stay when they cover nothing, when the frame has no room, and at street level', () => {
+    expect(drawnAt([[80, 0]])).toEqual([[80, 0]]);
+    expect(drawnAt([[0, 0]], { width: 40, height: 40 })).toEqual([[0, 0]]);
+    const onName = { ...GOREME, lat: GOREME.lat - 0.0008 };
+    expect(stepOffNames([onName], towns, { ...GOREME, zoom: 15 }, SCREEN)).toEqual([onName]);
+  });
+
+  it('never stray far from their place', () => {
+    const offset = fc.integer({ min: -60, max: 60 });
+    fc.assert(
+      fc.property(offset, offset, (x, y) => {
+        const [[drawnX, drawnY]] = drawnAt([[x, y]]);
+        expect(Math.hypot(drawnX - x, drawnY - y)).toBeLessThanOrEqual(LONGEST_STEP);
+      }),
+      SEEDED,
+    );
   });
 });

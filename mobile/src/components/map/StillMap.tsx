@@ -1,10 +1,12 @@
 import { createContext, use, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { GOREME, type Point } from '@periyol/shared/rules/geo';
+import { GOREME, nearestTo, type Point } from '@periyol/shared/rules/geo';
 import { toWorld, type Size } from '@periyol/shared/rules/map/mercator';
 import { isStaleFix, type Fix } from '@periyol/shared/rules/map/positionFix';
+import { stepOffNames } from '@periyol/shared/rules/map/stepOffNames';
 import { pointsOf } from '@periyol/shared/rules/map/trailLine';
 import type { Segment } from '@periyol/shared/schemas/trail';
+import { useGuide } from '../../guide/useGuide';
 import { usePackTiles } from '../../pack/usePackTiles';
 import { useServices } from '../../services/context';
 import { arrangePins } from './arrangePins';
@@ -37,6 +39,7 @@ export function StillMap({
   size,
 }: Subject & { size: Size }): ReactNode {
   const { clock } = useServices();
+  const { regions } = useGuide();
   const points = [...pins, ...pointsOf(trail), ...(fix ? [fix] : [])];
   // With no roads to go by, a wider view takes in the nearest towns.
   const zoom = usePackTiles() ? 15 : 13;
@@ -52,17 +55,23 @@ export function StillMap({
     lat,
     lon,
   }));
+  // These pins take no taps, so they may stand closer together.
+  const merged = arrangePins([...marks, ...lineEndPins(trail)], [], camera.zoom + 0.5);
+  const drawn = stepOffNames(merged, regions, camera, size);
+  const pinOf = (stop: Point): Point => {
+    const id = nearestTo(stop, merged)?.id;
+    return drawn.find((pin) => pin.id === id) ?? stop;
+  };
   const lines: MapLine[] = [
     { id: 'trail', look: 'chosenTrail', segments: trail },
-    ...legsBetween(joinPins ? pins : []),
+    ...legsBetween(joinPins ? pins.map(pinOf) : []),
   ];
   return (
     <ViewContext value={{ ...toWorld(camera), zoom: camera.zoom }}>
       <SceneParts
         camera={camera}
         size={size}
-        // These pins take no taps, so they may stand closer together.
-        pins={arrangePins([...marks, ...lineEndPins(trail)], [], camera.zoom + 0.5)}
+        pins={drawn}
         lines={lines}
         dot={fix ? { fix, isStale: isStaleFix(fix, clock.now()) } : null}
         Placed={Still}

@@ -13,7 +13,7 @@ function mergedLook(cluster: Cluster<MapPin>): Pick<MapPin, 'look' | 'figure' | 
     return {
       look: 'cluster',
       figure: String(cluster.length),
-      caption: caption && `${caption} +${others.length}`,
+      caption: caption && `${caption}\u00A0+${others.length}`,
     };
   }
   return {

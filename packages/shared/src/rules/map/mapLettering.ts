@@ -7,7 +7,7 @@ const CAPTIONS_ZOOM = 12.75;
 export const CAPTION = { width: 116, height: 30, drop: 32 } as const;
 
 const TOWN_NAME: Size = { width: 64, height: 14 };
-const PIN: Size = { width: 30, height: 30 };
+export const PIN: Size = { width: 30, height: 30 };
 const ABOVE_NAME = 32;
 
 /** A town's name hangs under its centre, which leaves room there for a pin or the position dot. */
@@ -15,7 +15,7 @@ export function townNameDrop(zoom: number): number {
   return zoom < EXACT_PINS_ZOOM ? 13 : 24;
 }
 
-type Box = Offset & Size;
+export type Box = Offset & Size;
 
 function boxAt(point: Point, zoom: number, size: Size, drop = 0): Box {
   const [{ x, y }, side] = [toWorld(point), worldPoints(zoom)];
@@ -26,7 +26,7 @@ function nameBox(town: Point, zoom: number): Box {
   return boxAt(town, zoom, TOWN_NAME, townNameDrop(zoom));
 }
 
-function overlap(one: Box, other: Box): boolean {
+export function overlap(one: Box, other: Box): boolean {
   return (
     Math.abs(one.x - other.x) < (one.width + other.width) / 2 &&
     Math.abs(one.y - other.y) < (one.height + other.height) / 2
