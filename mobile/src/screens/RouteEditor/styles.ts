@@ -13,7 +13,8 @@ export const useStyles = themedStyles((colors) => ({
   toolbar: {
     justifyContent: 'space-between',
     gap: 0,
-    marginHorizontal: -8,
+    marginHorizontal: -14,
+    paddingStart: 5,
     paddingTop: 2,
     borderTopWidth: 1,
     borderColor: colors.hairline,
