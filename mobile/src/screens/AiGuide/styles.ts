@@ -2,7 +2,7 @@ import { RADIUS, TARGET } from '../../theme/tokens';
 import { themedStyles } from '../../theme/useTheme';
 
 export const useStyles = themedStyles((colors) => ({
-  suggestions: { paddingVertical: 6, gap: 2 },
+  suggestions: { paddingVertical: 10, gap: 8 },
   box: {
     flexDirection: 'row',
     alignItems: 'center',

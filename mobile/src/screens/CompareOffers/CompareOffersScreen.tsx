@@ -9,6 +9,7 @@ import { Notice } from '../../components/Notice';
 import { Price } from '../../components/Price';
 import { RateNote } from '../../components/RateNote';
 import { Screen } from '../../components/Screen';
+import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useFormat } from '../../i18n/useFormat';
 import { useLanguage } from '../../i18n/useLanguage';
@@ -55,6 +56,9 @@ export function CompareOffersScreen({ route }: ScreenProps<'CompareOffers'>): Re
   return (
     <Screen title={t('book.compare')}>
       {new Set(offers.map(({ per }) => per)).size > 1 && <Notice title={t('book.mixedBasis')} />}
+      {offers.some(({ partlyEnglish }) => partlyEnglish) && (
+        <Tag tone="secondary" icon="translate" label={t('guide.partlyEnglish')} />
+      )}
       <ScrollView horizontal>
         <Card style={[styles.table, { width }]}>
           {cells((offer) => (
