@@ -1,3 +1,5 @@
+import { pin, routeOf } from '../packages/shared/test/planner/fixtures';
+import { expectStops, swipe } from './planner/steps';
 import { expect, test } from './support';
 import { wordsOf } from './support/words';
 
@@ -46,6 +48,18 @@ test('in Arabic, coordinates are labelled and read left to right, and the link i
     `${t('safety.lost.longitude')}: 34.82890`,
   ]);
   expect(lines.at(-1)).toBe('https://www.google.com/maps/search/?api=1&query=38.64310,34.82890');
+});
+
+test('in Arabic, a swipe to the right removes a stop and one to the left does not', async ({ app, page }) => {
+  const route = routeOf([[pin('Arch', 38.64), pin('Bridge', 38.65)]]);
+  // The swipe starts at the card's right edge, so it needs room beyond the column.
+  await page.setViewportSize({ width: 1100, height: 844 });
+  await app.open({ settings: { lang: 'ar' }, stores: { routes: { version: 1, data: [route] } } });
+  await app.openTab(t('common.tabs.Plan'));
+  await page.getByRole('button', { name: route.name }).first().click();
+  await swipe(page, 'Arch', -180);
+  await swipe(page, 'Bridge', 180);
+  await expectStops(page, ['Arch']);
 });
 
 test('only the chosen language is loaded', async ({ app, page }) => {

@@ -4,7 +4,12 @@ import { tour, TOUR_START } from './support/tour';
 
 const SETS = [
   ...['en', 'de', 'ja', 'ar'].map((language) => ({ folder: language, language, width: 390, height: 844 })),
-  { folder: 'de-small-phone', language: 'de', width: 320, height: 640 },
+  ...['de', 'ru'].map((language) => ({
+    folder: `${language}-small-phone`,
+    language,
+    width: 320,
+    height: 640,
+  })),
   { folder: 'en-tablet', language: 'en', width: 820, height: 1180 },
 ];
 
