@@ -1,7 +1,6 @@
-import { createContext, use, type ReactNode } from 'react';
-import { View } from 'react-native';
+import type { ReactNode } from 'react';
 import { GOREME, nearestTo, type Point } from '@periyol/shared/rules/geo';
-import { toWorld, type Size } from '@periyol/shared/rules/map/mercator';
+import type { Size } from '@periyol/shared/rules/map/mercator';
 import { isStaleFix, type Fix } from '@periyol/shared/rules/map/positionFix';
 import { stepOffNames } from '@periyol/shared/rules/map/stepOffNames';
 import { pointsOf } from '@periyol/shared/rules/map/trailLine';
@@ -11,9 +10,8 @@ import { usePackTiles } from '../../pack/usePackTiles';
 import { useServices } from '../../services/context';
 import { arrangePins } from './arrangePins';
 import { frame } from './framing';
-import { placement, placing, type PlacedProps } from './placement';
 import { legsBetween, lineEndPins, type MapLine, type MapPin } from './scene';
-import { SceneParts } from './SceneParts';
+import { StillStage } from './StillStage';
 
 export interface Subject {
   pins?: (Point & { number?: number })[];
@@ -24,12 +22,6 @@ export interface Subject {
 }
 
 const CREDIT_HEIGHT = 14;
-
-const ViewContext = createContext({ x: 0, y: 0, zoom: 0 });
-
-function Still({ children, ...spot }: PlacedProps): ReactNode {
-  return <View style={[placing.part, placement(spot, use(ViewContext))]}>{children}</View>;
-}
 
 export function StillMap({
   pins = [],
@@ -67,15 +59,12 @@ export function StillMap({
     ...legsBetween(joinPins ? pins.map(pinOf) : []),
   ];
   return (
-    <ViewContext value={{ ...toWorld(camera), zoom: camera.zoom }}>
-      <SceneParts
-        camera={camera}
-        size={size}
-        pins={drawn}
-        lines={lines}
-        dot={fix ? { fix, isStale: isStaleFix(fix, clock.now()) } : null}
-        Placed={Still}
-      />
-    </ViewContext>
+    <StillStage
+      camera={camera}
+      size={size}
+      pins={drawn}
+      lines={lines}
+      dot={fix ? { fix, isStale: isStaleFix(fix, clock.now()) } : null}
+    />
   );
 }
