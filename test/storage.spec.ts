@@ -104,6 +104,7 @@ test.describe('a saved route and the 112 button outlast', () => {
 
   test('damage to every other store', async ({ app, page }) => {
     await app.open({ stores: { ...damaged(STORE_KEYS), routes } });
+    await expect(page.getByRole('button', { name: 'Call 112' })).toBeVisible();
     await tap(page, 'Start exploring');
     await call112(app, page);
     await expectTripAfterRestart(app, page);

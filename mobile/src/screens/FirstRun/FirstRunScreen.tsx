@@ -2,7 +2,9 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
+import { EmergencyButton } from '../../components/EmergencyButton';
 import { Preferences } from '../../components/preferences/Preferences';
 import { StorageNotice } from '../../components/StorageNotice';
 import { WelcomeHero } from '../../components/WelcomeHero';
@@ -10,6 +12,7 @@ import { LazyPackCard } from '../../components/pack/LazyPackCard';
 import { useTranslation } from '../../i18n/useTranslation';
 import { AfterFirstScreen } from '../../loading/AfterFirstScreen';
 import { laterPart } from '../../loading/laterPart';
+import { useServices } from '../../services/context';
 import { useChangeSettings } from '../../stores/settings';
 import { useStyles } from './styles';
 
@@ -20,6 +23,7 @@ export function FirstRunScreen(): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const change = useChangeSettings();
+  const wasSentHereByDamage = useStore(useServices().stores.trouble, ({ unreadable }) => unreadable);
   return (
     <View style={[styles.page, { paddingBottom: insets.bottom }]}>
       <StatusBar style="light" />
@@ -28,6 +32,7 @@ export function FirstRunScreen(): ReactNode {
         <WelcomeHero />
         <View style={styles.column}>
           <StorageNotice />
+          {wasSentHereByDamage && <EmergencyButton />}
           <AfterFirstScreen>
             <DeletionStatus />
           </AfterFirstScreen>
