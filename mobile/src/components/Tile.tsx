@@ -12,15 +12,30 @@ import { TiltedCover } from './TiltedCover';
 
 const PADDING = 14;
 const ROOM_BESIDE_COVER = 125;
-const LETTER_WIDTH_EM = 0.57;
+const COVER_REACH = 56;
+const REGULAR_TO_BOLD = 0.94;
+
+function letterEm(letter: string): number {
+  if (/[iljtfrıIİ]/.test(letter)) return 0.38;
+  return /[mwжмфшщыю]/i.test(letter) ? 0.94 : 0.65;
+}
+
+function longestWordEm(text: string): number {
+  const words = text.match(/[A-ӿ’']+/g) ?? [];
+  return Math.max(1, ...words.map((word) => [...word].reduce((sum, letter) => sum + letterEm(letter), 0)));
+}
 
 /** Smaller type for a long German or Russian word, which would otherwise be broken in the middle. */
 function fitLongestWord(title: string, room: number): { fontSize: number } | null {
-  const letters = Math.max(1, ...(title.match(/[A-ӿ]+/g) ?? []).map((word) => word.length));
-  const fitting = Math.floor(room / (letters * LETTER_WIDTH_EM));
+  const fitting = Math.floor(room / longestWordEm(title));
   return fitting < TYPE_SCALE.tile.fontSize
     ? { fontSize: Math.max(TYPE_SCALE.caption.fontSize, fitting) }
     : null;
+}
+
+function fitsBesideCover(caption: string, room: number): boolean {
+  const width = longestWordEm(caption) * TYPE_SCALE.small.fontSize * REGULAR_TO_BOLD;
+  return room >= Math.max(ROOM_BESIDE_COVER, width + COVER_REACH);
 }
 
 interface Props extends TapProps {
@@ -49,7 +64,7 @@ export function Tile({ title, caption, pastel, icon, picture, style, ...rest }: 
         <Text
           variant="small"
           color="secondary"
-          style={picture && (room < ROOM_BESIDE_COVER ? styles.aboveCover : styles.besideCover)}
+          style={picture && (fitsBesideCover(caption, room) ? styles.besideCover : styles.aboveCover)}
         >
           {caption}
         </Text>
@@ -70,5 +85,5 @@ const styles = StyleSheet.create({
   },
   pictured: { minHeight: 122, paddingBottom: 8 },
   aboveCover: { marginBottom: 60 },
-  besideCover: { marginEnd: 56, minHeight: 60 },
+  besideCover: { marginEnd: COVER_REACH, minHeight: 60 },
 });
