@@ -12,9 +12,10 @@ export function useColumns(): { count: number; width: number } {
   return { count, width: (room + GAP) / count - GAP };
 }
 
-/** Equal columns, each row as tall as its tallest child. */
-export function Grid({ children }: { children: ReactNode }): ReactNode {
-  const width = `${Math.floor(10_000 / useColumns().count) / 100}%` as const;
+/** Equal columns, each row as tall as its tallest child. `inPairs` keeps two or four from leaving a gap. */
+export function Grid({ inPairs, children }: { inPairs?: boolean; children: ReactNode }): ReactNode {
+  const count = Math.min(useColumns().count, inPairs ? 2 : Infinity);
+  const width = `${Math.floor(10_000 / count) / 100}%` as const;
   return (
     <View style={styles.grid}>
       {Children.map(children, (child) => child && <View style={[styles.cell, { width }]}>{child}</View>)}

@@ -77,7 +77,7 @@ export function EntryGone(): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  cover: { width: '100%', aspectRatio: 1.7, maxHeight: 380 },
+  cover: { width: '100%', aspectRatio: 1.7, maxHeight: 490 },
   credit: {
     position: 'absolute',
     end: 8,

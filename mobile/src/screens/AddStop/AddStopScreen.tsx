@@ -73,7 +73,7 @@ export function AddStopScreen({ route: { params }, navigation }: ScreenProps<'Ad
       />
       {!isSearching && (
         <>
-          <Grid>
+          <Grid inPairs>
             {OWN_KINDS.map(({ kind, ...look }) => (
               <Tile
                 key={kind}

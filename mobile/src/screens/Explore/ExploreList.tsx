@@ -73,7 +73,7 @@ export const ExploreList = memo(function ExploreList({ isSearchOpen, found }: Pr
         windowSize={found ? 1.5 : 5}
         keyboardShouldPersistTaps="handled"
         ListHeaderComponent={header}
-        ListFooterComponent={found ? null : <ListEnd list={list} />}
+        ListFooterComponent={found || !drawnRows ? null : <ListEnd list={list} />}
         contentContainerStyle={styles.content}
       />
     </Screen>

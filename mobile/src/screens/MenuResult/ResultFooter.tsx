@@ -40,7 +40,7 @@ export function ResultFooter({ job, showsDishes, changeJob }: Props): ReactNode 
         </View>
       )}
       {showsDishes ? (
-        <Grid>
+        <Grid inPairs>
           <Tile
             pastel="sage"
             title={t('tools.result.ask')}

@@ -32,7 +32,7 @@ export function MenuTranslatorScreen({ navigation }: ScreenProps<'MenuTranslator
 
   return (
     <Screen title={t('tools.menu.title')}>
-      <Grid>
+      <Grid inPairs>
         <Tile
           icon="camera-outline"
           pastel="peach"

@@ -56,14 +56,14 @@ export function ToolsScreen(): ReactNode {
         onPress={() => navigation.navigate('MenuTranslator')}
       />
       <Heading title={t('tools.beUnderstood')} />
-      <Grid>
+      <Grid inPairs>
         {tile('voice')}
         {tile('text')}
         {tile('phrases')}
         {tile('diet')}
       </Grid>
       <Heading title={t('tools.findOut')} />
-      <Grid>
+      <Grid inPairs>
         {tile('weather')}
         {tile('converter')}
         {offersAi && tile('ai')}
