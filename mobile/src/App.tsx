@@ -1,4 +1,4 @@
-import { Activity, useDeferredValue, useReducer, useState, type ReactNode } from 'react';
+import { Activity, useDeferredValue, useLayoutEffect, useReducer, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { WordlessEmergencyButton } from './components/EmergencyButton';
@@ -32,8 +32,7 @@ function FirstRunOrTabs(): ReactNode {
   );
 }
 
-function Shell({ started }: { started: Promise<void> }): ReactNode {
-  useLoaded(started);
+function Shell(): ReactNode {
   // Deferred, so that the old language stays on screen while the new one loads.
   const language = useDeferredValue(useSetting('lang'));
   useLoaded(translatorFor(language));
@@ -59,9 +58,11 @@ function Shell({ started }: { started: Promise<void> }): ReactNode {
 
 function Launch({ restart, ...surroundings }: Surroundings & { restart: () => void }): ReactNode {
   const [services] = useState(() => createServices(surroundings, restart));
+  const [hasStarted, setStarted] = useState(false);
+  useLayoutEffect(() => void startUp(services).finally(() => setStarted(true)), [services]);
   return (
-    <ServicesContext value={services}>
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+    hasStarted && (
+      <ServicesContext value={services}>
         <Boundary
           failed={() => (
             <View style={styles.crash}>
@@ -69,16 +70,20 @@ function Launch({ restart, ...surroundings }: Surroundings & { restart: () => vo
             </View>
           )}
         >
-          <Shell started={startUp(services)} />
+          <Shell />
         </Boundary>
-      </SafeAreaProvider>
-    </ServicesContext>
+      </ServicesContext>
+    )
   );
 }
 
 export function App(surroundings: Surroundings): ReactNode {
   const [launch, restart] = useReducer((count: number) => count + 1, 0);
-  return <Launch key={launch} {...surroundings} restart={restart} />;
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <Launch key={launch} {...surroundings} restart={restart} />
+    </SafeAreaProvider>
+  );
 }
 
 const styles = StyleSheet.create({
