@@ -3,6 +3,7 @@ import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { repositoryPath } from '../dev/expo';
+import { ICON_FONT, TEXT_FONTS } from '../mobile/src/theme/fonts';
 import { exportForPhones, STORE_BUILD } from './support/phoneBuild';
 
 describe('the production bundle', () => {
@@ -82,6 +83,11 @@ describe('the native projects', () => {
       'VIBRATE',
       'WRITE_EXTERNAL_STORAGE',
     ]);
+  });
+
+  test('have the fonts built in', () => {
+    const files = [...Object.values(TEXT_FONTS), ICON_FONT].map((family) => `${family}.ttf`);
+    expect(ios.infoPlist.UIAppFonts).toEqual(expect.arrayContaining(files));
   });
 
   test("explain each iOS permission in Periyol's own words, and use no background mode", () => {
