@@ -40,19 +40,21 @@ export function useOnlineQuery<T>(options: OnlineQueryOptions<T>): OnlineQuery<T
   const isOnScreen = useIsOnScreen();
   const kept = useStored(lastValuesStore, (values) => values[keepAs ?? ''] as Fetched<T> | undefined);
 
-  const query = useQuery(
-    {
-      queryKey: key,
-      async queryFn(): Promise<Fetched<T>> {
-        const fetched = { value: await load(api), at: services.clock.now().getTime() };
-        if (keepAs) void keep((values) => withLastValue(values, keepAs, fetched));
-        return fetched;
-      },
-      enabled: enabled && isOnline && isOnScreen,
-      staleTime: freshMs,
-      refetchInterval: refreshMs,
+  const queries = queryClientOf(services);
+  const request = {
+    queryKey: key,
+    async queryFn(): Promise<Fetched<T>> {
+      const fetched = { value: await load(api), at: services.clock.now().getTime() };
+      if (keepAs) void keep((values) => withLastValue(values, keepAs, fetched));
+      return fetched;
     },
-    queryClientOf(services),
+  };
+  const isWanted = enabled && isOnline && isOnScreen;
+  // Left to useQuery, a first call would set out only after the whole screen had been drawn.
+  if (isWanted && !queries.getQueryState(key)) void queries.prefetchQuery(request);
+  const query = useQuery(
+    { ...request, enabled: isWanted, staleTime: freshMs, refetchInterval: refreshMs },
+    queries,
   );
 
   const fetched = query.data ?? kept;
