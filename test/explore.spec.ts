@@ -125,3 +125,20 @@ test('directions open the maps app for walking, driving and transit', async ({ a
       ),
     );
 });
+
+test('a search lists each of its results once, and narrows as more is typed', async ({ app, page }) => {
+  await page.setViewportSize({ width: 390, height: 6000 });
+  await app.open();
+  const tiles = page.getByRole('button').filter({ has: page.locator('img') });
+  const counts = [];
+  for (const typed of ['valley', 'rose valley']) {
+    await page.getByRole('searchbox').fill(typed);
+    await expect(async () => {
+      const shown = await tiles.allTextContents();
+      expect(await page.getByRole('status').textContent()).toBe(`${shown.length} results`);
+      expect(shown).toEqual([...new Set(shown)]);
+    }).toPass();
+    counts.push(await tiles.count());
+  }
+  expect(counts[0]).toBeGreaterThan(Math.max(10, counts[1]));
+});

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ListedEntry } from '@periyol/shared/rules/guide/guideListing';
-import { memo, type ReactNode } from 'react';
+import { memo, useDeferredValue, type ReactNode } from 'react';
 import { useFormat } from '../i18n/useFormat';
 import { useTranslation } from '../i18n/useTranslation';
 import { pastelOf } from '../theme/palettes';
@@ -29,12 +29,14 @@ export const EntryTile = memo(function EntryTile({
   const navigation = useNavigation();
   const { id, collection, category, distanceKm } = entry;
   const kind = t(`guide.category.${category}`);
+  // A search reuses its tiles, and their words should not wait for their pictures.
+  const picture = useDeferredValue(entry.picture);
   return (
     <Tile
       title={entry.name}
       caption={caption ?? (distanceKm ? `${kind}\n${format.distance(distanceKm)}` : kind)}
       pastel={pastelOf(id)}
-      picture={entry.picture}
+      picture={picture}
       onPress={() => navigation.navigate(SCREENS[collection], { id })}
     />
   );
