@@ -10,6 +10,7 @@ import { mapStore } from '../stores/map';
 import { stayStore } from '../stores/stay';
 import { toolChoicesStore } from '../stores/toolChoices';
 import { translationsStore } from '../stores/translations';
+import { dishLookUp } from '../translation/dishLookUp';
 
 // What a screen would otherwise wait for behind a spinner.
 const ADAPTERS = ['location', 'googleMap', 'datePicker', 'photos', 'speechRecognition'] as const;
@@ -28,6 +29,7 @@ export function WarmUp(): null {
       ...STORES.map((store) => () => stores.open(store as StoreDefinition<unknown>).loaded),
       ...screens.map(({ preload }) => preload),
       ...ADAPTERS.map((name) => () => loadAdapter(name)),
+      async () => dishLookUp((await source.guide(language)).glossary),
     ];
     const loadNext = (): void => {
       // A screen whose load fails says so when it is opened.

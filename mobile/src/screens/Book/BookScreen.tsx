@@ -13,6 +13,7 @@ import { Screen } from '../../components/Screen';
 import { Spinner } from '../../components/Spinner';
 import { Text } from '../../components/Text';
 import { useTranslation } from '../../i18n/useTranslation';
+import { BelowFold } from '../../loading/BelowFold';
 import { Categories, CategoryChips } from './Categories';
 import { CompareBar, MAX_COMPARED } from './CompareBar';
 import { OfferCard } from './OfferCard';
@@ -99,7 +100,7 @@ export function BookScreen(): ReactNode {
         windowSize={9}
         refreshControl={refreshControl}
         ListHeaderComponent={header}
-        ListFooterComponent={shown.length > 0 ? smallPrint : null}
+        ListFooterComponent={shown.length > 0 ? <BelowFold>{smallPrint}</BelowFold> : null}
         contentContainerStyle={styles.list}
       />
     </Screen>

@@ -8,9 +8,9 @@ import { Text } from '../../components/Text';
 import { useIsCramped } from '../../hooks/useIsCramped';
 import { useFormat } from '../../i18n/useFormat';
 import { useTranslation } from '../../i18n/useTranslation';
+import type { LookUp } from '../../translation/dishLookUp';
 import { DishPrices } from './DishPrices';
 import { styles } from './styles';
-import type { LookUp } from './useExplanations';
 
 const MAX_TERMS = 3;
 

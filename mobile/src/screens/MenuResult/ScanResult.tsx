@@ -11,6 +11,7 @@ import { TranslatedText } from '../../components/translation/TranslatedText';
 import { Working } from '../../components/Working';
 import { useSheet } from '../../hooks/useSheet';
 import { useTranslation } from '../../i18n/useTranslation';
+import { BelowFold } from '../../loading/BelowFold';
 import { translationsStore } from '../../stores/translations';
 import { useStoreUpdate } from '../../stores/useStored';
 import { DishCard } from './DishCard';
@@ -77,8 +78,13 @@ export function ScanResult({ job, fromPhoto }: { job: TranslationJob; fromPhoto?
             onEditPrice={(price) => show({ dish, at: { dish: index, price } })}
           />
         )}
+        initialNumToRender={3}
         ListHeaderComponent={header}
-        ListFooterComponent={<ResultFooter job={job} showsDishes={rows.length > 0} changeJob={changeJob} />}
+        ListFooterComponent={
+          <BelowFold>
+            <ResultFooter job={job} showsDishes={rows.length > 0} changeJob={changeJob} />
+          </BelowFold>
+        }
         contentContainerStyle={styles.list}
       />
       <Sheet {...control} title={t('tools.price.edit')} subtitle={edited?.dish.name}>

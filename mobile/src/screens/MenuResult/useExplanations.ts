@@ -1,7 +1,4 @@
-import type { Localized } from '@periyol/shared/rules/guide/localize';
-import { createGlossaryMatcher, type GlossaryMatch } from '@periyol/shared/rules/menu/matchGlossary';
 import { pendingTranslation, withReply, type PendingTranslation } from '@periyol/shared/rules/menu/menuScan';
-import type { GlossaryEntry } from '@periyol/shared/schemas/food';
 import type { TranslationJob } from '@periyol/shared/schemas/translationJob';
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import type { OnlineProblem } from '../../api/problems';
@@ -9,8 +6,8 @@ import { useOnlineAction } from '../../api/useOnlineAction';
 import { useGuide } from '../../guide/useGuide';
 import { useIsOnScreen } from '../../hooks/useIsOnScreen';
 import { useLanguage } from '../../i18n/useLanguage';
+import { dishLookUp, type LookUp } from '../../translation/dishLookUp';
 
-export type LookUp = (text: string) => GlossaryMatch<Localized<GlossaryEntry>>;
 export type ChangeJob = (change: (job: TranslationJob) => TranslationJob) => void;
 
 interface Explanations {
@@ -25,7 +22,7 @@ export function useExplanations(job: TranslationJob, changeJob: ChangeJob): Expl
   const { glossary } = useGuide();
   const language = useLanguage();
   const isOnScreen = useIsOnScreen();
-  const lookUp = useMemo(() => createGlossaryMatcher(glossary), [glossary]);
+  const lookUp = dishLookUp(glossary);
   const pending = useMemo(
     () => pendingTranslation(job, language, (name) => lookUp(name).complete),
     [job, language, lookUp],
