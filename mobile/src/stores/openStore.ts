@@ -6,6 +6,12 @@ import { slotsOf } from './keys';
 
 // Android cannot read back a value over about 2 MB, so saving one would lose all of it.
 const MAX_VALUE_BYTES = 1_900_000;
+const MOST_BYTES_A_CHARACTER = 3;
+
+function isTooLarge(text: string): boolean {
+  const mightBe = text.length * MOST_BYTES_A_CHARACTER > MAX_VALUE_BYTES;
+  return mightBe && new TextEncoder().encode(text).length > MAX_VALUE_BYTES;
+}
 
 export interface OpenStore<T> {
   /** Holds nothing until `loaded`. */
@@ -58,7 +64,7 @@ export function openStore<T>(
     const value = state.getState();
     if (savedValue && savedValue.value === value) return true;
     const text = JSON.stringify({ version, data: value });
-    if (!writableSlot || new TextEncoder().encode(text).length > MAX_VALUE_BYTES) return false;
+    if (!writableSlot || isTooLarge(text)) return false;
     await storage.setItem(writableSlot, text);
     savedValue = { value };
     return true;
