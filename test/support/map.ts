@@ -3,7 +3,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 export const LOCATED = { controls: { locationPermission: 'granted' } } as const;
 
 export function mapOn(page: Page) {
-  const ground = page.getByTestId('tile-map').filter({ visible: true });
+  const ground = page.locator('[data-testid=tile-map]:not([aria-busy=true])').filter({ visible: true });
   return {
     ground,
     dot: ground.getByRole('img', { name: 'Your position' }),

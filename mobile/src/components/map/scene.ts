@@ -6,6 +6,11 @@ import type { Segment } from '@periyol/shared/schemas/trail';
 import type { IconName } from '../Icon';
 
 export const ZOOM = { min: 8, max: 18 } as const;
+
+export function limitZoom(zoom: number): number {
+  return Math.max(ZOOM.min, Math.min(ZOOM.max, zoom));
+}
+
 /** Our view reports its camera once it has moved this far, and again when it comes to rest. */
 export const REPORT_POINTS = 128;
 

@@ -12,7 +12,7 @@ import type { Point } from '@periyol/shared/rules/geo';
 import { pointsOf } from '@periyol/shared/rules/map/trailLine';
 import { PinFace } from '../../components/map/PinFace';
 import { PositionDot } from '../../components/map/PositionDot';
-import { ZOOM } from '../../components/map/scene';
+import { limitZoom, ZOOM } from '../../components/map/scene';
 import { useLineInks } from '../../components/map/useLineInks';
 import { useTheme } from '../../theme/useTheme';
 import type { GoogleViewProps } from './types';
@@ -61,7 +61,7 @@ export function GoogleView({
 
   useImperativeHandle(ref, () => {
     const glide = (to: { zoom: number; center?: LatLng }): void => {
-      zoom.current = Math.max(ZOOM.min, Math.min(ZOOM.max, to.zoom));
+      zoom.current = limitZoom(to.zoom);
       map.current?.animateCamera({ ...to, zoom: zoom.current }, GLIDE);
     };
     return {
