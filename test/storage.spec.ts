@@ -140,10 +140,10 @@ test.describe('a saved route and the 112 button outlast', () => {
       await openRoute({ app, page });
       await expectStops(page, ['Lookout', 'Chapel']);
       await page.evaluate(() => {
-        const { map } = Array.prototype;
-        Array.prototype.map = function (...call) {
-          if (this.length === 2 && this[0]?.stops) throw new Error('broken on purpose');
-          return map.apply(this, call);
+        const { replace } = String.prototype;
+        String.prototype.replace = function (...call) {
+          if (this.includes('11 May')) throw new Error('broken on purpose');
+          return replace.apply(this, call);
         };
       });
       await tap(page, 'Add a day');
