@@ -12,8 +12,8 @@ import { toolChoicesStore } from '../stores/toolChoices';
 import { translationsStore } from '../stores/translations';
 import { dishLookUp } from '../translation/dishLookUp';
 
-// What a screen would otherwise wait for behind a spinner.
-const ADAPTERS = ['location', 'googleMap', 'datePicker', 'photos', 'speechRecognition'] as const;
+// What a screen would otherwise load as it opens.
+const ADAPTERS = ['location', 'googleMap', 'haptics', 'datePicker', 'photos', 'speechRecognition'] as const;
 const STORES = [stayStore, mapStore, toolChoicesStore, translationsStore, aiChatStore];
 
 /** Loads the guide, the screens and what they read, likeliest first, one in each idle moment. */
