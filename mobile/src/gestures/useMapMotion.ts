@@ -13,7 +13,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import { GUIDE_AREA } from '@periyol/shared/rules/geo';
 import { TILE_POINTS, toWorld, type Camera, type Offset } from '@periyol/shared/rules/map/mercator';
 import type { Spot } from '../components/map/placement';
-import { REPORT_POINTS, ZOOM } from '../components/map/scene';
+import { limitZoom, REPORT_POINTS } from '../components/map/scene';
 
 const NORTH_WEST = toWorld({ lat: GUIDE_AREA.north, lon: GUIDE_AREA.west });
 const SOUTH_EAST = toWorld({ lat: GUIDE_AREA.south, lon: GUIDE_AREA.east });
@@ -46,7 +46,7 @@ export function dragged(view: Viewpoint, by: Offset): Viewpoint {
 export function zoomed(view: Viewpoint, levels: number, pivot: Offset): Viewpoint {
   'worklet';
   const onPivot = dragged(view, { x: -pivot.x, y: -pivot.y });
-  return dragged({ ...onPivot, zoom: clamp(view.zoom + levels, ZOOM.min, ZOOM.max) }, pivot);
+  return dragged({ ...onPivot, zoom: limitZoom(view.zoom + levels) }, pivot);
 }
 
 function withinRegion({ x, y, zoom }: Viewpoint): Viewpoint {
@@ -54,7 +54,7 @@ function withinRegion({ x, y, zoom }: Viewpoint): Viewpoint {
   return {
     x: clamp(x, NORTH_WEST.x, SOUTH_EAST.x),
     y: clamp(y, NORTH_WEST.y, SOUTH_EAST.y),
-    zoom: clamp(zoom, ZOOM.min, ZOOM.max),
+    zoom: limitZoom(zoom),
   };
 }
 

@@ -8,6 +8,7 @@ import type { IconName } from '../Icon';
 export const ZOOM = { min: 8, max: 18 } as const;
 
 export function limitZoom(zoom: number): number {
+  'worklet';
   return Math.max(ZOOM.min, Math.min(ZOOM.max, zoom));
 }
 
