@@ -17,7 +17,7 @@ interface Props {
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   refreshControl?: ReactElement<RefreshControlProps>;
-  /** How many children fill a phone's screen. They are drawn first, so that a long page answers a tap at once. */
+  /** How many children are drawn first, so that a long page answers a tap at once. */
   blocksInView?: number;
   children: ReactNode;
 }

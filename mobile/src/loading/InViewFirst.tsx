@@ -1,7 +1,7 @@
 import { Children, type ReactNode } from 'react';
 import { useIsDrawn } from '../hooks/useIsDrawn';
 
-/** Draws as many children as a phone shows, and the rest once those are on screen. */
+/** Draws the first few children, and the rest once those are on screen. */
 export function InViewFirst({ count, children }: { count: number; children: ReactNode }): ReactNode {
   return Children.toArray(children).slice(0, useIsDrawn() ? undefined : count);
 }
